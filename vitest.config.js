@@ -1,0 +1,12 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    include: ['{contract,backend}/test/**/*.test.ts'],
+    globalSetup: 'backend/test/support/build-workers.ts',
+    // Many tests run the real models, which use every core themselves.
+    maxWorkers: 2,
+    testTimeout: 120_000,
+    hookTimeout: 120_000,
+  },
+});
