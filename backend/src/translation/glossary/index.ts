@@ -1,0 +1,25 @@
+import { findAnswer, indexAnswers, type Answer, type AnswerOptions } from './answers';
+import { readEntries, type Entry } from './entries';
+import { findHints, indexHints, type Hint, type HintOptions } from './hints';
+
+export type { Answer, Hint };
+
+export interface Glossary {
+  /** The translation of a text that is one entry as a whole, with the text's capitals and end punctuation. */
+  answer(text: string, options: AnswerOptions): Answer | undefined;
+  /** Up to three terms of a sentence for the model, longest first, each as the sentence writes it. */
+  hints(sentence: string, options: HintOptions): Hint[];
+}
+
+export function loadGlossary(folder: string): Glossary {
+  return createGlossary(readEntries(folder));
+}
+
+export function createGlossary(entries: Entry[]): Glossary {
+  const answers = indexAnswers(entries);
+  const terms = indexHints(entries);
+  return {
+    answer: (text, options) => findAnswer(answers, text, options),
+    hints: (sentence, options) => findHints(terms, sentence, options),
+  };
+}
