@@ -1,0 +1,28 @@
+import { CONTROL } from './control-ids';
+import { Decoding, type Graphs } from './decoding';
+import { roomFor, type SearchResult, type Written } from './search';
+
+/** Takes the likeliest piece at every step. A finished row leaves the batch. */
+export async function greedySearch(
+  graphs: Graphs,
+  sources: number[][],
+  cancelled: () => boolean,
+): Promise<SearchResult> {
+  const decoding = await Decoding.begin(graphs, sources);
+  const written = sources.map((): Written => ({ ids: [], finished: false }));
+  let live = [...sources.keys()];
+
+  while (live.length && !cancelled()) {
+    const next = await decoding.best(live.map((sentence) => written[sentence].ids.at(-1) ?? CONTROL.start));
+    const goingOn: number[] = [];
+    live.forEach((sentence, row) => {
+      if (next[row] === CONTROL.end) written[sentence].finished = true;
+      else if (written[sentence].ids.push(next[row]) < roomFor(sources[sentence])) goingOn.push(row);
+    });
+    if (goingOn.length < live.length) {
+      decoding.keep(goingOn);
+      live = goingOn.map((row) => live[row]);
+    }
+  }
+  return written.map((translation) => [translation]);
+}
