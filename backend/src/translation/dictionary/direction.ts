@@ -1,0 +1,80 @@
+import type { DictionaryEntry, Language, SpanishRegion, WordRegion } from '@lorito/contract';
+
+import { entriesOf } from './entries';
+import { GRAMMARS } from './grammars';
+import { keyOf, withoutSurroundingPunctuation } from './spelling';
+import type { InBothLanguages, Meaning, Word } from './types';
+import { WordIndex } from './wordIndex';
+
+/** Longer than any set phrase, so that sentences cost nothing. */
+const LONGEST_LOOK_UP = 60;
+
+const LOCAL_REGIONS: Record<SpanishRegion, WordRegion[]> = {
+  'es-ES': ['spain'],
+  'es-MX': ['latinAmerica', 'mexico'],
+};
+
+function localWord(words: Word[], region: SpanishRegion): Word {
+  const isLocal = ({ regions }: Word) =>
+    regions?.some((each) => LOCAL_REGIONS[region].includes(each)) ?? true;
+  return words.find(isLocal) ?? words[0];
+}
+
+function isSameEntry(a: DictionaryEntry, b: DictionaryEntry): boolean {
+  return a.headword === b.headword && a.partOfSpeech === b.partOfSpeech && a.article === b.article;
+}
+
+/** The half of the dictionary whose headwords are in one language. */
+export class Direction {
+  private readonly index: WordIndex;
+
+  constructor(
+    private readonly language: Language,
+    meanings: Meaning[],
+    private readonly falseFriends: Map<string, InBothLanguages>,
+  ) {
+    this.index = new WordIndex(meanings, language);
+  }
+
+  lookUp(text: string): DictionaryEntry[] {
+    if (text.length > LONGEST_LOOK_UP) return [];
+    const typed = withoutSurroundingPunctuation(keyOf(text));
+    const entries = this.entriesFor(typed);
+    return entries.length > 0 ? entries : this.entriesAfterLeadIn(typed);
+  }
+
+  answer(text: string, region: SpanishRegion): string | undefined {
+    if (text.length > LONGEST_LOOK_UP) return undefined;
+    const [reading] = this.index.readingsOf(keyOf(text));
+    if (!reading || reading.inflectedAs) return undefined;
+    const [{ word, meaning }] = this.index.usesOf(reading);
+    if (word.rank > 1) return undefined;
+    return (this.language === 'en' ? localWord(meaning.words.es, region) : meaning.words.en[0]).text;
+  }
+
+  knows(word: string): boolean {
+    return this.index.readingsOf(keyOf(word)).length > 0;
+  }
+
+  private entriesFor(typed: string): DictionaryEntry[] {
+    return this.index
+      .readingsOf(typed)
+      .flatMap((reading) =>
+        entriesOf(this.index.usesOf(reading), this.language, this.falseFriends.get(reading.headword)),
+      )
+      .filter((entry, at, all) => all.findIndex((other) => isSameEntry(entry, other)) === at);
+  }
+
+  private entriesAfterLeadIn(typed: string): DictionaryEntry[] {
+    return GRAMMARS[this.language].leadIns.flatMap(([pattern, partOfSpeech]) => {
+      const [matched, leadIn] = pattern.exec(typed) ?? [];
+      if (!matched) return [];
+      // "el papa" is the pope before it is a potato, and "se va" is "irse" before it is "ir".
+      const fit = ({ article, headword }: DictionaryEntry) =>
+        Number(partOfSpeech === 'noun' ? article === leadIn : /[aeií]rse\b/.test(headword));
+      return this.entriesFor(typed.slice(matched.length))
+        .filter((entry) => entry.partOfSpeech === partOfSpeech)
+        .sort((a, b) => fit(b) - fit(a));
+    });
+  }
+}

@@ -1,0 +1,37 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import type { DictionaryEntry, Language, SpanishRegion } from '@lorito/contract';
+
+import { Direction } from './direction';
+import { parseFalseFriends, parseMeanings } from './parse';
+
+export interface Dictionary {
+  /** The word card for a word or set phrase, in any form and however it was typed. Likeliest entry first. */
+  lookUp(text: string, language: Language): DictionaryEntry[];
+  /**
+   * The translation of a headword typed alone, in the dictionary's own capitals. Case and missing accents
+   * are forgiven. Punctuation, articles and inflection are not, since the translation would lose them.
+   */
+  answer(text: string, language: Language, region: SpanishRegion): string | undefined;
+  /** Whether this is a headword or a form of one, in any case, with or without its accents. */
+  knows(word: string, language: Language): boolean;
+}
+
+export function loadDictionary(folder: string): Dictionary {
+  const read = (...path: string[]) => readFileSync(join(folder, ...path), 'utf8');
+  const meanings = readdirSync(join(folder, 'words'))
+    .filter((name) => name.endsWith('.txt'))
+    .sort()
+    .flatMap((name) => parseMeanings(read('words', name)));
+  const falseFriends = read('false-friends.txt');
+  const from = {
+    en: new Direction('en', meanings, parseFalseFriends(falseFriends, 'en')),
+    es: new Direction('es', meanings, parseFalseFriends(falseFriends, 'es')),
+  };
+  return {
+    lookUp: (text, language) => from[language].lookUp(text),
+    answer: (text, language, region) => from[language].answer(text, region),
+    knows: (word, language) => from[language].knows(word),
+  };
+}
