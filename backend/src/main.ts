@@ -1,1 +1,58 @@
-export {};
+import { helpText, readCommand } from './config/command';
+import { readSettings, type Settings } from './config/settings';
+import { SetupProblem } from './config/setup-problem';
+import { VERSION } from './config/version';
+import { startModelEngine } from './engines/translation/model-engine';
+import { requireFreeAddress } from './http/address';
+import { startServer } from './http/server';
+import type { Log } from './log';
+import { backendPath } from './paths';
+import { createTextTranslator } from './translation/text-translator';
+
+const log: Log = console;
+
+/** The listeners stay, because under npm one Ctrl+C arrives twice, and the second must not cut the stop short. */
+function stopSignal(): Promise<unknown> {
+  return new Promise((resolve) => process.on('SIGTERM', resolve).on('SIGINT', resolve));
+}
+
+async function serve(settings: Settings): Promise<void> {
+  log.info('Loading the models…');
+  const engine = await startModelEngine({
+    folder: backendPath('models'),
+    workers: settings.workers,
+    maxWaiting: settings.maxWaitingSentences,
+    log,
+  });
+  const texts = createTextTranslator({ engine, cache: settings.cache });
+  const webFolder = backendPath('..', 'app', 'dist');
+  const server = await startServer({ engine, texts, settings, webFolder, log });
+  const stopping = stopSignal();
+
+  const [ownUrl, ...networkUrls] = server.urls;
+  log.info(`Translating with ${engine.health().name}.`);
+  log.info(`Lorito is ready at ${ownUrl}`);
+  for (const url of networkUrls) log.info(`  and on your network at ${url}`);
+
+  await stopping;
+  log.info('Finishing the requests in progress…');
+  await server.stop();
+  await engine.close();
+  log.info('Lorito has stopped.');
+}
+
+async function main(): Promise<void> {
+  const command = readCommand(process.argv.slice(2));
+  if (command === 'help') return log.info(helpText());
+  if (command === 'version') return log.info(VERSION);
+  const settings = readSettings(process.env);
+  await requireFreeAddress(settings);
+  if (command === 'check') return log.info(`The settings are valid, and port ${settings.port} is free.`);
+  await serve(settings);
+}
+
+await main().catch((error: unknown) => {
+  if (!(error instanceof SetupProblem)) throw error;
+  log.warn(error.message);
+  process.exitCode = 1;
+});

@@ -1,0 +1,5 @@
+#!/usr/bin/env node
+import { requireSupportedMachine } from './machine.js';
+
+requireSupportedMachine();
+import('../backend/dist/main.js');

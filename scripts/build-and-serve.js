@@ -1,0 +1,20 @@
+import { existsSync } from 'node:fs';
+import { join } from 'node:path';
+import { ROOT, run } from './checkout.js';
+import { isWebBuildFresh } from './web-build.js';
+
+if (!existsSync(join(ROOT, 'node_modules', 'esbuild'))) {
+  console.error("Lorito's libraries and build tools are not installed. Run npm ci first.");
+  process.exit(1);
+}
+
+await import('../backend/build.js');
+
+const serving = process.argv.length === 2;
+if (serving && !isWebBuildFresh()) {
+  run('node bin/lorito.js --check');
+  console.info('Building the web app. This takes a minute or two, and later starts skip it.');
+  run('npm run build:web');
+}
+
+await import('../backend/dist/main.js');
