@@ -6,6 +6,9 @@ import { startModelEngine } from './engines/translation/model-engine';
 import { requireFreeAddress } from './http/address';
 import { startServer } from './http/server';
 import type { Log } from './log';
+import { createPhotoTranslator } from './ocr/photo-translator';
+import { readerSettings } from './ocr/reader-settings';
+import { Readers } from './ocr/readers';
 import { backendPath } from './paths';
 import { createTextTranslator } from './translation/text-translator';
 
@@ -18,26 +21,30 @@ function stopSignal(): Promise<unknown> {
 
 async function serve(settings: Settings): Promise<void> {
   log.info('Loading the models…');
-  const engine = await startModelEngine({
-    folder: backendPath('models'),
-    workers: settings.workers,
-    maxWaiting: settings.maxWaitingSentences,
-    log,
-  });
+  const [engine, readers] = await Promise.all([
+    startModelEngine({
+      folder: backendPath('models'),
+      workers: settings.workers,
+      maxWaiting: settings.maxWaitingSentences,
+      log,
+    }),
+    Readers.start({ ...readerSettings(settings), log }),
+  ]);
   const texts = createTextTranslator({ engine, cache: settings.cache });
+  const photos = createPhotoTranslator({ readers, texts, queueLimit: settings.maxWaitingPhotos });
   const webFolder = backendPath('..', 'app', 'dist');
-  const server = await startServer({ engine, texts, settings, webFolder, log });
+  const server = await startServer({ engine, texts, photos, settings, webFolder, log });
   const stopping = stopSignal();
 
   const [ownUrl, ...networkUrls] = server.urls;
-  log.info(`Translating with ${engine.health().name}.`);
+  log.info(`Translating with ${engine.health().name}, and reading photos with ${photos.health().name}.`);
   log.info(`Lorito is ready at ${ownUrl}`);
   for (const url of networkUrls) log.info(`  and on your network at ${url}`);
 
   await stopping;
   log.info('Finishing the requests in progress…');
   await server.stop();
-  await engine.close();
+  await Promise.all([engine.close(), photos.close()]);
   log.info('Lorito has stopped.');
 }
 

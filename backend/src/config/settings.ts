@@ -1,7 +1,7 @@
 import type { z } from 'zod';
 import { availableCores } from './cores';
 import { SetupProblem } from './setup-problem';
-import { countOrOff, networks, onOrOff, origins, text, wholeNumber, type Value } from './values';
+import { countOrOff, networks, onOrOff, origins, text, webAddress, wholeNumber, type Value } from './values';
 
 interface Setting {
   variable: string;
@@ -42,6 +42,48 @@ export const SETTINGS = {
     value: onOrOff,
     fallback: 'on',
     help: 'Whether recent sentences are kept in memory, so that editing a long text is quick.',
+  },
+  ocrModels: {
+    variable: 'LORITO_OCR_MODELS',
+    value: text,
+    fallback: '',
+    help: 'A folder that already holds PP-OCRv6, the better photo reader. Nothing is downloaded when it is set.',
+  },
+  ocrDownload: {
+    variable: 'LORITO_OCR_DOWNLOAD',
+    value: onOrOff,
+    fallback: 'on',
+    help: 'Whether to get PP-OCRv6 from the hub. When off, the built-in Tesseract reads photos.',
+  },
+  hub: {
+    variable: 'LORITO_HUB',
+    value: webAddress,
+    fallback: 'https://huggingface.co',
+    help: 'The Hugging Face hub, or a mirror of it.',
+  },
+  downloads: {
+    variable: 'LORITO_DOWNLOADS',
+    value: text,
+    fallback: '',
+    help: 'Where downloaded models are kept. Unless set: .cache/lorito in the home folder.',
+  },
+  ocrWorkers: {
+    variable: 'LORITO_OCR_WORKERS',
+    value: wholeNumber(1, 64),
+    fallback: '1',
+    help: 'Photos that are read at one time, each by its own copy of the reader.',
+  },
+  ocrThreads: {
+    variable: 'LORITO_OCR_THREADS',
+    value: wholeNumber(1, 64),
+    fallback: String(Math.min(availableCores(), 4)),
+    help: 'Threads that PP-OCRv6 uses on one photo. Unless set: one a core, 4 at most.',
+  },
+  maxWaitingPhotos: {
+    variable: 'LORITO_OCR_QUEUE',
+    value: wholeNumber(1, 1_000),
+    fallback: '16',
+    help: 'Photos that may be waiting or being read before more are refused.',
   },
   rateLimit: {
     variable: 'LORITO_RATE_LIMIT',

@@ -7,6 +7,8 @@ export const text: Value<string> = z.string();
 
 export const onOrOff: Value<boolean> = z.stringbool('on or off');
 
+export const webAddress: Value<string> = z.url({ protocol: /^https?$/, error: 'an http or https address' });
+
 export function wholeNumber(least: number, most: number): Value<number> {
   const wanted = `a whole number from ${least} to ${most}`;
   return text.transform(Number).pipe(z.int(wanted).min(least, wanted).max(most, wanted));
