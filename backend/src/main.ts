@@ -12,6 +12,9 @@ import { Readers } from './ocr/readers';
 import { backendPath } from './paths';
 import { createTextTranslator } from './translation/text-translator';
 
+// ONNX Runtime would report its use to Microsoft. It reads the real environment, which only this thread can set.
+process.env.ORT_DISABLE_TELEMETRY = '1';
+
 const log: Log = console;
 
 /** The listeners stay, because under npm one Ctrl+C arrives twice, and the second must not cut the stop short. */
