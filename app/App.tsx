@@ -1,0 +1,37 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { randomUUID } from 'expo-crypto';
+import { Root } from '@/navigation/Root';
+import { provideServices } from '@/services';
+import { backendAddress } from '@/services/backend/address';
+import { createHttpTranslator } from '@/services/backend/translator';
+import { deviceClipboard } from '@/services/device/clipboard';
+import { deviceHaptics } from '@/services/device/haptics';
+import { deviceNetwork } from '@/services/device/network';
+import { deviceSystem } from '@/services/device/system';
+import { createConversationRepository } from '@/services/storage/conversations';
+import { createDatabase } from '@/services/storage/database';
+import { createHistoryRepository } from '@/services/storage/history';
+import { openConnection } from '@/services/storage/openConnection';
+import { createTrash } from '@/services/storage/trash';
+import { startApp } from '@/stores/startup';
+
+const backend = backendAddress();
+const database = createDatabase(openConnection);
+
+provideServices({
+  translator: createHttpTranslator(backend),
+
+  history: createHistoryRepository(database, randomUUID),
+  conversations: createConversationRepository(database, randomUUID),
+  trash: createTrash(database),
+  preferences: AsyncStorage,
+  newId: randomUUID,
+
+  clipboard: deviceClipboard,
+  haptics: deviceHaptics,
+  network: deviceNetwork,
+  system: deviceSystem,
+});
+void startApp();
+
+export default Root;

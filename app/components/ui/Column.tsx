@@ -1,0 +1,12 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { sizes } from '@/constants/theme';
+
+/** Fills a phone, and is a centred column on a tablet or a desktop. */
+export function Column({ style, ...rest }: ViewProps): ReactElement {
+  return <View style={[styles.column, style]} {...rest} />;
+}
+
+const styles = StyleSheet.create({
+  column: { flex: 1, width: '100%', maxWidth: sizes.column, alignSelf: 'center', pointerEvents: 'box-none' },
+});

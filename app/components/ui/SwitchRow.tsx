@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { radius, sizes, spacing } from '@/constants/theme';
+import { themedStyles } from '@/hooks/useTheme';
+import { AppText } from './AppText';
+import { Motion } from './Motion';
+import { Touchable } from './Touchable';
+
+const TRACK = { width: 50, height: 30, padding: 3 };
+const THUMB = TRACK.height - 2 * TRACK.padding;
+
+interface SwitchRowProps {
+  label: string;
+  hint?: string;
+  value: boolean;
+  onChange: (value: boolean) => void;
+}
+
+/** A switch with its label. The whole row is the touch target. */
+export function SwitchRow({ label, hint, value, onChange }: SwitchRowProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Touchable
+      role="switch"
+      aria-label={label}
+      aria-checked={value}
+      accessibilityHint={hint}
+      onPress={() => onChange(!value)}
+      style={styles.row}
+    >
+      <View style={styles.words}>
+        <AppText variant="strong">{label}</AppText>
+        {hint && (
+          <AppText variant="caption" color="quiet">
+            {hint}
+          </AppText>
+        )}
+      </View>
+      <View style={[styles.track, value && styles.on]}>
+        <Motion to={{ translateX: value ? TRACK.width - TRACK.height : 0 }} style={styles.thumb} />
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  row: {
+    minHeight: sizes.button,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.gap,
+    paddingVertical: spacing.gap,
+  },
+  words: { flex: 1 },
+  track: { ...TRACK, borderRadius: radius.round, backgroundColor: colors.switchOff },
+  on: { backgroundColor: colors.brand },
+  thumb: { width: THUMB, height: THUMB, borderRadius: radius.round, backgroundColor: colors.onBrand },
+}));

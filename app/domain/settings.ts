@@ -1,0 +1,27 @@
+import { formalitySchema, languagePairSchema, pairFrom, spanishRegionSchema } from '@lorito/contract';
+import { z } from 'zod';
+
+export const SPEECH_RATE = { min: 0.5, max: 1.5 } as const;
+
+/** Each field falls back by itself, so one damaged value costs no other. */
+const settingsSchema = z.object({
+  autoSpeak: z.boolean().catch(true),
+  speechRate: z.number().min(SPEECH_RATE.min).max(SPEECH_RATE.max).catch(1),
+  esVoice: spanishRegionSchema.catch('es-MX'),
+  enVoice: z.enum(['en-US', 'en-GB']).catch('en-US'),
+  saveHistory: z.boolean().catch(true),
+  diagnostics: z.boolean().catch(false),
+  lastPair: languagePairSchema.catch(pairFrom('en')),
+  formality: formalitySchema.catch('formal'),
+});
+export type Settings = z.infer<typeof settingsSchema>;
+
+export const DEFAULT_SETTINGS: Settings = settingsSchema.parse({});
+
+export function parseSettings(stored: string | null): Settings {
+  try {
+    return settingsSchema.parse(JSON.parse(stored ?? '{}'));
+  } catch {
+    return DEFAULT_SETTINGS;
+  }
+}

@@ -1,0 +1,39 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { CameraScreen } from '@/screens/camera/CameraScreen';
+import { ConversationScreen } from '@/screens/conversation/ConversationScreen';
+import { HistoryScreen } from '@/screens/history/HistoryScreen';
+import { PhrasebookScreen } from '@/screens/phrasebook/PhrasebookScreen';
+import { SettingsScreen } from '@/screens/settings/SettingsScreen';
+import { TranslateScreen } from '@/screens/translate/TranslateScreen';
+import type { StackParams, TabParams } from './routes';
+import { TabBar } from './TabBar';
+
+const Tab = createBottomTabNavigator<TabParams>();
+const Stack = createNativeStackNavigator<StackParams>();
+
+function Tabs(): ReactElement {
+  return (
+    <Tab.Navigator
+      backBehavior="history"
+      tabBar={(props) => <TabBar {...props} />}
+      screenOptions={{ headerShown: false }}
+    >
+      <Tab.Screen name="Translate" component={TranslateScreen} />
+      <Tab.Screen name="Camera" component={CameraScreen} />
+      <Tab.Screen name="Conversation" component={ConversationScreen} />
+      <Tab.Screen name="History" component={HistoryScreen} />
+    </Tab.Navigator>
+  );
+}
+
+export function Navigator(): ReactElement {
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="Tabs" component={Tabs} />
+      <Stack.Screen name="Settings" component={SettingsScreen} />
+      <Stack.Screen name="Phrasebook" component={PhrasebookScreen} />
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,9 @@
+import type { ReactElement } from 'react';
+import { Header } from '@/components/ui/Header';
+import { Screen } from '@/components/ui/Screen';
+import { commonWording } from '@/constants/wording/common';
+import { useWording } from '@/hooks/useWording';
+
+export function PhrasebookScreen(): ReactElement {
+  return <Screen header={<Header title={useWording(commonWording).phrasebook} />} />;
+}

@@ -1,0 +1,36 @@
+import type { AsyncStorageStatic } from '@react-native-async-storage/async-storage';
+import type { Translator } from './backend/translator';
+import type { Clipboard } from './device/clipboard';
+import type { Haptics } from './device/haptics';
+import type { Network } from './device/network';
+import type { System } from './device/system';
+import type { ConversationRepository } from './storage/conversations';
+import type { HistoryRepository } from './storage/history';
+import type { Trash } from './storage/trash';
+
+/** Everything outside the app's own memory. App.tsx provides the real ones. */
+export interface Services {
+  translator: Translator;
+
+  history: HistoryRepository;
+  conversations: ConversationRepository;
+  trash: Trash;
+  preferences: Pick<AsyncStorageStatic, 'getItem' | 'setItem' | 'removeItem'>;
+  newId: () => string;
+
+  clipboard: Clipboard;
+  haptics: Haptics;
+  network: Network;
+  system: System;
+}
+
+let provided: Services | undefined;
+
+export function provideServices(implementations: Services): void {
+  provided = implementations;
+}
+
+export function services(): Services {
+  if (!provided) throw new Error('A service was used before provideServices() was called.');
+  return provided;
+}

@@ -1,0 +1,12 @@
+import { create } from 'zustand';
+import { watchDevice } from './device';
+import { loadSettings } from './settings';
+
+export const useStartup = create(() => ({ ready: false }));
+
+/** Only the settings are waited for: the first screen never waits for the database. */
+export async function startApp(): Promise<void> {
+  watchDevice();
+  await loadSettings();
+  useStartup.setState({ ready: true });
+}

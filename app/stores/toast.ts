@@ -1,0 +1,35 @@
+import { create } from 'zustand';
+import { announce } from './announcements';
+
+interface ToastOptions {
+  action?: { label: string; onPress: () => void };
+  /** By default, long enough to read the message and reach its action. */
+  durationMs?: number;
+}
+
+interface Toast extends Pick<ToastOptions, 'action'> {
+  message: string;
+  timer: ReturnType<typeof setTimeout>;
+}
+
+const DURATION_MS = { least: 2_500, perCharacter: 70, withAction: 6_000 };
+
+export const useToast = create<{ toast: Toast | null }>(() => ({ toast: null }));
+
+export function dismissToast(): void {
+  clearTimeout(useToast.getState().toast?.timer);
+  useToast.setState({ toast: null });
+}
+
+/** Replaces the toast that is showing. */
+export function showToast(message: string, { action, durationMs }: ToastOptions = {}): void {
+  const timeToRead = Math.max(
+    action ? DURATION_MS.withAction : DURATION_MS.least,
+    message.length * DURATION_MS.perCharacter,
+  );
+  dismissToast();
+  useToast.setState({
+    toast: { message, action, timer: setTimeout(dismissToast, durationMs ?? timeToRead) },
+  });
+  announce(message);
+}

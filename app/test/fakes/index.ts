@@ -1,0 +1,41 @@
+import { randomUUID } from 'node:crypto';
+import { provideServices } from '@/services';
+import { createConversationRepository } from '@/services/storage/conversations';
+import { createDatabase } from '@/services/storage/database';
+import { createHistoryRepository } from '@/services/storage/history';
+import { createTrash } from '@/services/storage/trash';
+import { startApp } from '@/stores/startup';
+import { FakeClipboard, FakeNetwork, FakePreferences, FakeSystem } from './device';
+import { MemoryConnection } from './sqlite';
+import { FakeTranslator } from './translator';
+
+async function createFakes() {
+  const sqlite = await MemoryConnection.open();
+  const database = createDatabase(async () => sqlite);
+  return {
+    translator: new FakeTranslator(),
+
+    sqlite,
+    history: createHistoryRepository(database, randomUUID),
+    conversations: createConversationRepository(database, randomUUID),
+    trash: createTrash(database),
+    preferences: new FakePreferences(),
+    newId: randomUUID,
+
+    clipboard: new FakeClipboard(),
+    haptics: { tap: jest.fn() },
+    network: new FakeNetwork(),
+    system: new FakeSystem(),
+  };
+}
+
+export type Fakes = Awaited<ReturnType<typeof createFakes>>;
+
+/** Does what App.tsx does, with fakes and the real storage code. `prepare` runs before the app starts. */
+export async function startWithFakes(prepare?: (fakes: Fakes) => unknown) {
+  const fakes = await createFakes();
+  provideServices(fakes);
+  await prepare?.(fakes);
+  await startApp();
+  return fakes;
+}

@@ -1,0 +1,27 @@
+import { defineConfig } from '@playwright/test';
+import { findBrowser } from './test/support/browser';
+
+const port = process.env.PORT ?? '8099';
+const baseURL = `http://localhost:${port}`;
+
+export default defineConfig({
+  testDir: 'test',
+  workers: 1,
+  timeout: 120_000,
+  expect: { timeout: 30_000 },
+  reporter: 'list',
+  use: {
+    baseURL,
+    viewport: { width: 390, height: 844 },
+    locale: 'en-US',
+    actionTimeout: 30_000,
+    screenshot: 'only-on-failure',
+    launchOptions: { executablePath: await findBrowser() },
+  },
+  webServer: {
+    command: 'node bin/lorito.js',
+    url: `${baseURL}/health`,
+    env: { PORT: port, LORITO_WORKERS: '1', LORITO_OCR_DOWNLOAD: 'off' },
+    timeout: 180_000,
+  },
+});
