@@ -1,6 +1,7 @@
 import { type Language, languageSchema } from '@lorito/contract';
 import { getLocales } from 'expo-localization';
 import { AccessibilityInfo, AppState } from 'react-native';
+import { openSystemSettings } from './systemSettings';
 
 export interface System {
   /** Whichever of our two languages comes first in the phone's list. */
@@ -9,6 +10,8 @@ export interface System {
   onForegroundChange(listener: (inForeground: boolean) => void): () => void;
   /** Has a phone's screen reader say this. A browser's follows the `alert` and `status` roles instead. */
   announce(message: string): void;
+  /** Opens Lorito's page in the phone's Settings. Null in a browser. */
+  openSettings: (() => Promise<void>) | null;
 }
 
 export const deviceSystem: System = {
@@ -26,4 +29,5 @@ export const deviceSystem: System = {
   },
 
   announce: (message) => AccessibilityInfo.announceForAccessibility(message),
+  openSettings: openSystemSettings,
 };

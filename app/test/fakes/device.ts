@@ -33,6 +33,7 @@ export class FakeSystem implements System {
   announce = (message: string) => void this.announced.push(message);
   onForegroundChange = this.foreground.listen;
   setForeground = this.foreground.emit;
+  openSettings = jest.fn(async () => undefined);
 }
 
 export class FakePreferences {
