@@ -8,6 +8,7 @@ import { deviceClipboard } from '@/services/device/clipboard';
 import { deviceHaptics } from '@/services/device/haptics';
 import { deviceNetwork } from '@/services/device/network';
 import { deviceSystem } from '@/services/device/system';
+import { createThumbnails } from '@/services/files/deviceThumbnails';
 import { createConversationRepository } from '@/services/storage/conversations';
 import { createDatabase } from '@/services/storage/database';
 import { createHistoryRepository } from '@/services/storage/history';
@@ -24,6 +25,7 @@ provideServices({
   history: createHistoryRepository(database, randomUUID),
   conversations: createConversationRepository(database, randomUUID),
   trash: createTrash(database),
+  thumbnails: createThumbnails(randomUUID),
   preferences: AsyncStorage,
   newId: randomUUID,
 

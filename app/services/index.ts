@@ -4,6 +4,7 @@ import type { Clipboard } from './device/clipboard';
 import type { Haptics } from './device/haptics';
 import type { Network } from './device/network';
 import type { System } from './device/system';
+import type { Thumbnails } from './files/thumbnails';
 import type { ConversationRepository } from './storage/conversations';
 import type { HistoryRepository } from './storage/history';
 import type { Trash } from './storage/trash';
@@ -15,6 +16,7 @@ export interface Services {
   history: HistoryRepository;
   conversations: ConversationRepository;
   trash: Trash;
+  thumbnails: Thumbnails;
   preferences: Pick<AsyncStorageStatic, 'getItem' | 'setItem' | 'removeItem'>;
   newId: () => string;
 

@@ -6,6 +6,7 @@ import { createHistoryRepository } from '@/services/storage/history';
 import { createTrash } from '@/services/storage/trash';
 import { startApp } from '@/stores/startup';
 import { FakeClipboard, FakeNetwork, FakePreferences, FakeSystem } from './device';
+import { FakeThumbnails } from './files';
 import { MemoryConnection } from './sqlite';
 import { FakeTranslator } from './translator';
 
@@ -19,6 +20,7 @@ async function createFakes() {
     history: createHistoryRepository(database, randomUUID),
     conversations: createConversationRepository(database, randomUUID),
     trash: createTrash(database),
+    thumbnails: new FakeThumbnails(),
     preferences: new FakePreferences(),
     newId: randomUUID,
 
