@@ -14,6 +14,7 @@ import { createDatabase } from '@/services/storage/database';
 import { createHistoryRepository } from '@/services/storage/history';
 import { openConnection } from '@/services/storage/openConnection';
 import { createTrash } from '@/services/storage/trash';
+import { deviceSynthesiser } from '@/services/voice/synthesiser';
 import { startApp } from '@/stores/startup';
 
 const backend = backendAddress();
@@ -28,6 +29,8 @@ provideServices({
   thumbnails: createThumbnails(randomUUID),
   preferences: AsyncStorage,
   newId: randomUUID,
+
+  synthesiser: deviceSynthesiser,
 
   clipboard: deviceClipboard,
   haptics: deviceHaptics,

@@ -13,6 +13,8 @@ const settingsSchema = z.object({
   diagnostics: z.boolean().catch(false),
   lastPair: languagePairSchema.catch(pairFrom('en')),
   formality: formalitySchema.catch('formal'),
+  /** The regions whose missing voice the user has been told of. */
+  voiceNotices: z.array(z.string()).optional().catch(undefined),
 });
 export type Settings = z.infer<typeof settingsSchema>;
 

@@ -8,6 +8,7 @@ import type { Thumbnails } from './files/thumbnails';
 import type { ConversationRepository } from './storage/conversations';
 import type { HistoryRepository } from './storage/history';
 import type { Trash } from './storage/trash';
+import type { Synthesiser } from './voice/synthesiser';
 
 /** Everything outside the app's own memory. App.tsx provides the real ones. */
 export interface Services {
@@ -19,6 +20,8 @@ export interface Services {
   thumbnails: Thumbnails;
   preferences: Pick<AsyncStorageStatic, 'getItem' | 'setItem' | 'removeItem'>;
   newId: () => string;
+
+  synthesiser: Synthesiser;
 
   clipboard: Clipboard;
   haptics: Haptics;

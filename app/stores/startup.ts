@@ -1,12 +1,14 @@
 import { create } from 'zustand';
 import { watchDevice } from './device';
 import { loadSettings } from './settings';
+import { prepareSpeech } from './speech';
 
 export const useStartup = create(() => ({ ready: false }));
 
 /** Only the settings are waited for: the first screen never waits for the database. */
 export async function startApp(): Promise<void> {
   watchDevice();
+  prepareSpeech();
   await loadSettings();
   useStartup.setState({ ready: true });
 }

@@ -24,6 +24,8 @@ export interface IconButtonProps extends Omit<TouchableProps, 'children'> {
   iconSize?: number;
   color?: ColorName;
   fill?: ColorName;
+  /** Fills the icon with its own colour. */
+  solid?: boolean;
 }
 
 export function IconButton({
@@ -32,13 +34,14 @@ export function IconButton({
   variant = 'plain',
   size = sizes.touch,
   iconSize = Math.round(size * (variant === 'plain' ? 0.54 : 0.47)),
-  color,
-  fill,
+  color = LOOKS[variant].ink,
+  solid,
+  fill = solid ? color : undefined,
   style,
   ...rest
 }: IconButtonProps): ReactElement {
   const colors = useColors();
-  const { ink, surface } = LOOKS[variant];
+  const { surface } = LOOKS[variant];
   const shape = { width: size, height: size, backgroundColor: surface && colors[surface] };
   return (
     <Touchable
@@ -47,7 +50,7 @@ export function IconButton({
       {...rest}
     >
       {variant === 'primary' && <BrandFill borderRadius={size / 2} />}
-      <Icon color={colors[color ?? ink]} fill={fill ? colors[fill] : 'none'} size={iconSize} />
+      <Icon color={colors[color]} fill={fill ? colors[fill] : 'none'} size={iconSize} />
     </Touchable>
   );
 }

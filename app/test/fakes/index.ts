@@ -8,6 +8,7 @@ import { startApp } from '@/stores/startup';
 import { FakeClipboard, FakeNetwork, FakePreferences, FakeSystem } from './device';
 import { FakeThumbnails } from './files';
 import { MemoryConnection } from './sqlite';
+import { FakeSynthesiser } from './synthesiser';
 import { FakeTranslator } from './translator';
 
 async function createFakes() {
@@ -23,6 +24,8 @@ async function createFakes() {
     thumbnails: new FakeThumbnails(),
     preferences: new FakePreferences(),
     newId: randomUUID,
+
+    synthesiser: new FakeSynthesiser(),
 
     clipboard: new FakeClipboard(),
     haptics: { tap: jest.fn() },
