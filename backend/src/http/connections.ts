@@ -36,3 +36,12 @@ export const refuseStalledBody: onRequestHookHandler = ({ raw }, _reply, done) =
   raw.once('timeout', () => refuseConnection(raw.socket, tooSlow()));
   done();
 };
+
+/**
+ * Holds a pipelined request until those before it are answered. Until then Node would not
+ * tell its response that the client has left, and what the request took would never be freed.
+ */
+export const awaitTurnOnConnection: onRequestHookHandler = (_request, { raw }, done) => {
+  if (raw.socket) done();
+  else raw.once('socket', () => process.nextTick(done));
+};

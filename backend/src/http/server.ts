@@ -5,7 +5,7 @@ import type { Log } from '../log';
 import { urlsOf } from './address';
 import { Admissions } from './admissions';
 import { api } from './api';
-import { connectionLimits, refuseStalledBody } from './connections';
+import { awaitTurnOnConnection, connectionLimits, refuseStalledBody } from './connections';
 import { createErrorHandler } from './errors';
 import { Metrics } from './metrics';
 import type { Services } from './services';
@@ -42,6 +42,7 @@ export async function startServer({ webFolder, log, ...context }: ServerOptions)
   });
   app.removeAllContentTypeParsers();
   app.setErrorHandler(handleError);
+  app.addHook('onRequest', awaitTurnOnConnection);
   app.addHook('onRequest', refuseStalledBody);
   await app.register(api, { ...context, admissions, metrics: new Metrics() });
   await app.register(webApp, { folder: webFolder });

@@ -6,5 +6,5 @@ import type { TextTranslator } from '../translation/text-translator';
 export interface Services {
   engine: Pick<TranslationEngine, 'health' | 'waiting'>;
   texts: TextTranslator;
-  photos?: Omit<PhotoTranslator, 'close'>;
+  photos: Omit<PhotoTranslator, 'close'>;
 }

@@ -3,18 +3,22 @@ import { describe, expect, test } from 'vitest';
 import { machineProblem } from '../../../bin/machine.js';
 import { SETTINGS } from '../../src/config/settings';
 import { VERSION } from '../../src/config/version';
-import { LORITO } from '../support/backend-process';
+import { LOOPBACK_ONLY, LORITO } from '../support/backend-process';
 import { serveStandIns } from '../support/stand-in-server';
 
 function lorito(words: string[], settings = {}) {
-  const env = { ...process.env, PORT: '0', LORITO_HOST: '127.0.0.1', ...settings };
+  const env = { ...process.env, ...LOOPBACK_ONLY, ...settings };
   const options = { env, encoding: 'utf8', timeout: 100_000 } as const;
   const { status, stdout, stderr } = spawnSync(process.execPath, [LORITO, ...words], options);
   return { status, stdout, stderr };
 }
 
 /** One line, and no stack. */
-const failsWith = (start: string) => ({ status: 1, stdout: '', stderr: expect.stringMatching(`^${start}.*\n$`) });
+const failsWith = (start: string) => ({
+  status: 1,
+  stdout: '',
+  stderr: expect.stringMatching(`^${start}.*\n$`),
+});
 
 test('--help lists every setting, even when one is wrong', () => {
   const { status, stdout } = lorito(['--help'], { PORT: 'x' });
@@ -37,10 +41,13 @@ test('names an unknown option, a wrong setting and a taken port', async () => {
 describe('the machine check', () => {
   const linux = { node: '20.19.4', platform: 'linux', arch: 'x64', alpine: false };
 
-  test.each([{}, { node: '20.20.0' }, { node: '100.0.0' }, { platform: 'darwin', arch: 'arm64' }, { platform: 'win32' }])(
-    'passes %j',
-    (machine) => expect(machineProblem({ ...linux, ...machine })).toBeUndefined(),
-  );
+  test.each([
+    {},
+    { node: '20.20.0' },
+    { node: '100.0.0' },
+    { platform: 'darwin', arch: 'arm64' },
+    { platform: 'win32' },
+  ])('passes %j', (machine) => expect(machineProblem({ ...linux, ...machine })).toBeUndefined());
 
   test.each([
     [{ node: '20.19.3' }, 'needs Node 20.19.4 or later, and this is 20.19.3'],

@@ -7,7 +7,12 @@ import { readSettings, SETTINGS } from '../../src/config/settings';
 import { backendPath } from '../../src/paths';
 
 test('an unset or empty variable takes its default', () => {
-  expect(readSettings({ PORT: '' })).toMatchObject({ port: 8080, cache: true, rateLimit: 6000, trustedProxies: [] });
+  expect(readSettings({ PORT: '' })).toMatchObject({
+    port: 8080,
+    cache: true,
+    rateLimit: 6000,
+    trustedProxies: [],
+  });
 });
 
 test('reads values as operators write them', () => {
@@ -17,7 +22,12 @@ test('reads values as operators write them', () => {
     LORITO_RATE_LIMIT: 'off\r',
     LORITO_TRUSTED_PROXIES: '10.0.0.0/8, ::1,',
   });
-  expect(settings).toMatchObject({ port: 9000, cache: false, rateLimit: false, trustedProxies: ['10.0.0.0/8', '::1'] });
+  expect(settings).toMatchObject({
+    port: 9000,
+    cache: false,
+    rateLimit: false,
+    trustedProxies: ['10.0.0.0/8', '::1'],
+  });
 });
 
 test.each([
@@ -30,7 +40,9 @@ test.each([
   ['LORITO_TRUSTED_PROXIES', '0.0.0.0/0', 'addresses or ranges'],
   ['LORITO_CORS_ORIGINS', 'https://example.org/', 'origins'],
 ])('refuses %s=%s and says what it wants', (variable, value, wanted) => {
-  expect(() => readSettings({ [variable]: value })).toThrow(`${variable} is "${value}", but must be ${wanted}`);
+  expect(() => readSettings({ [variable]: value })).toThrow(
+    `${variable} is "${value}", but must be ${wanted}`,
+  );
 });
 
 test('the manual lists exactly the settings that exist', async () => {

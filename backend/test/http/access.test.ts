@@ -42,10 +42,13 @@ describe('rate limits', () => {
     }
   });
 
-  test.each(['', '10.0.0.0/8'])('ignore forwarded addresses when the trusted proxies are "%s"', async (proxies) => {
-    const { url } = await serveStandIns({ LORITO_RATE_LIMIT: '1', LORITO_TRUSTED_PROXIES: proxies });
-    expect(await statusesFrom(url, ['203.0.113.1', '203.0.113.2'])).toEqual([200, 429]);
-  });
+  test.each(['', '10.0.0.0/8'])(
+    'ignore forwarded addresses when the trusted proxies are "%s"',
+    async (proxies) => {
+      const { url } = await serveStandIns({ LORITO_RATE_LIMIT: '1', LORITO_TRUSTED_PROXIES: proxies });
+      expect(await statusesFrom(url, ['203.0.113.1', '203.0.113.2'])).toEqual([200, 429]);
+    },
+  );
 
   test('believe only the address that a trusted proxy itself added', async () => {
     const { url } = await serveStandIns({ LORITO_RATE_LIMIT: '1', LORITO_TRUSTED_PROXIES: '127.0.0.1' });

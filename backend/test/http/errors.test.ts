@@ -11,7 +11,9 @@ test("a fault of the backend's own is logged by its place, without the text that
   const reply = postTexts(url, ['my diagnosis\n    at the clinic']);
 
   await expectRefusal(reply, 'server', /^The backend met a fault of its own\. Its log says where\.$/);
-  expect(logged).toEqual([expect.stringMatching(/^POST \/translate failed with RangeError\n.*failingTranslate/)]);
+  expect(logged).toEqual([
+    expect.stringMatching(/^POST \/translate failed with RangeError\n.*failingTranslate/),
+  ]);
   expect(logged[0]).not.toMatch(/diagnosis|clinic|127\.0\.0\.1/);
 });
 

@@ -1,6 +1,12 @@
 import { describe, expect, test } from 'vitest';
-import { postPhoto, postTexts, readMetric } from '../support/api-calls';
-import { eventually, expectRefusal, openSocket, serveStandIns, slowServices } from '../support/stand-in-server';
+import { EN_TO_ES, postPhoto, postTexts, readMetric } from '../support/api-calls';
+import {
+  eventually,
+  expectRefusal,
+  openSocket,
+  serveStandIns,
+  slowServices,
+} from '../support/stand-in-server';
 
 describe.each([
   ['/translate', (url: string, init?: RequestInit) => postTexts(url, ['hello'], init)],
@@ -18,7 +24,9 @@ describe.each([
 
     await expect(reply).rejects.toThrow();
     await eventually(() => signals[0].aborted).toBe(true);
-    expect(await readMetric(url, `lorito_request_duration_seconds_count{route="${route}",status="499"}`)).toBe(1);
+    expect(
+      await readMetric(url, `lorito_request_duration_seconds_count{route="${route}",status="499"}`),
+    ).toBe(1);
     expect(logged).toEqual([]);
   });
 
@@ -51,4 +59,31 @@ test('a silent connection does not hold up stopping', async () => {
   const { answer } = await openSocket(url);
   await stop();
   expect(await answer).toBe('');
+});
+
+describe('requests sent one behind another on a connection', () => {
+  async function sendTwo() {
+    const { parts, signals, finish } = slowServices();
+    const { url } = await serveStandIns({}, parts);
+    const client = await openSocket(url);
+    for (const text of ['one', 'two']) {
+      const body = JSON.stringify({ ...EN_TO_ES, texts: [text] });
+      const headers = `Host: localhost\r\nContent-Type: application/json\r\nContent-Length: ${body.length}`;
+      client.socket.write(`POST /translate HTTP/1.1\r\n${headers}\r\n\r\n${body}`);
+    }
+    await eventually(() => signals.length).toBeGreaterThan(0);
+    return { url, finish, ...client };
+  }
+
+  test('are answered in order', async () => {
+    const { finish, received } = await sendTwo();
+    finish();
+    await eventually(received).toMatch(/"ONE".*"TWO"/s);
+  });
+
+  test('all free their place when the client leaves', async () => {
+    const { url, socket } = await sendTwo();
+    socket.destroy();
+    await eventually(() => readMetric(url, 'lorito_open_requests')).toBe(0);
+  });
 });

@@ -15,7 +15,10 @@ test.each([
 
   state.ready = true;
   const up = await fetch(`${url}/health`);
-  expect([up.status, await up.json()]).toMatchObject([200, { status: 'ok', version: VERSION, [field]: state }]);
+  expect([up.status, await up.json()]).toMatchObject([
+    200,
+    { status: 'ok', version: VERSION, [field]: state },
+  ]);
 });
 
 describe('/diagnostics', () => {
@@ -26,7 +29,9 @@ describe('/diagnostics', () => {
     await postJson(`${url}/diagnostics`, { counts: { crash: 1, timeout: 4 } });
     const reply = await postJson(`${url}/diagnostics`, { counts: { crash: 2 } });
     expect(reply.status).toBe(204);
-    expect(await Promise.all(['crash', 'timeout', 'camera'].map((name) => total(url, name)))).toEqual([3, 4, 0]);
+    expect(await Promise.all(['crash', 'timeout', 'camera'].map((name) => total(url, name)))).toEqual([
+      3, 4, 0,
+    ]);
   });
 
   test.each([
@@ -44,7 +49,11 @@ describe('/diagnostics', () => {
 
 test('/metrics shows requests by status, the queue and memory', async () => {
   const { url } = await serveStandIns({}, { engine: { ...STAND_INS.engine, waiting: () => 7 } });
-  await Promise.all([postTexts(url, ['a']), postTexts(url, ['b']), postJson(`${url}/translate?q=private`, {})]);
+  await Promise.all([
+    postTexts(url, ['a']),
+    postTexts(url, ['b']),
+    postJson(`${url}/translate?q=private`, {}),
+  ]);
   const count = (status: number) =>
     readMetric(url, `lorito_request_duration_seconds_count{route="/translate",status="${status}"}`);
 

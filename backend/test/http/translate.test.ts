@@ -34,7 +34,12 @@ test.each([
   ['cut JSON', { body: cafe.slice(0, -3) }, 'invalid', /not valid JSON/],
   ['an empty body', { body: '' }, 'invalid', /not valid JSON/],
   ['Latin-1', { body: Buffer.from(cafe, 'latin1') }, 'invalid', /not UTF-8/],
-  ['plain text', { body: cafe, headers: { 'content-type': 'text/plain' } }, 'unsupported', /application\/json/],
+  [
+    'plain text',
+    { body: cafe, headers: { 'content-type': 'text/plain' } },
+    'unsupported',
+    /application\/json/,
+  ],
   ['a body far over the limit', { body: ' '.repeat(LIMITS.jsonBytes * 40) }, 'tooLong', /262144 bytes/],
 ] as const)('refuses %s', async (_name, init, code, cause) => {
   const { url } = await serveStandIns();

@@ -57,15 +57,19 @@ test('does not answer a missing script with the page', async () => {
   await expectRefusal(fetch(`${url}/old.js`, asBrowser), 'notFound', /Nothing answers/);
 });
 
-test.each(['/.sources', '/../outside.txt', '/%2e%2e/outside.txt', '/%00', '/index.html/x', `/${'x'.repeat(300)}`])(
-  'serves nothing but the build (%#)',
-  async (path) => {
-    const { url } = await serveStandIns({}, { webFolder });
-    const { socket, answer } = await openSocket(url);
-    socket.write(`GET ${path} HTTP/1.0\r\n\r\n`);
-    expect(await answer).toMatch(/^HTTP\/1.1 40[04] .*\{"error":\{"code"/s);
-  },
-);
+test.each([
+  '/.sources',
+  '/../outside.txt',
+  '/%2e%2e/outside.txt',
+  '/%00',
+  '/index.html/x',
+  `/${'x'.repeat(300)}`,
+])('serves nothing but the build (%#)', async (path) => {
+  const { url } = await serveStandIns({}, { webFolder });
+  const { socket, answer } = await openSocket(url);
+  socket.write(`GET ${path} HTTP/1.0\r\n\r\n`);
+  expect(await answer).toMatch(/^HTTP\/1.1 40[04] .*\{"error":\{"code"/s);
+});
 
 test('says how to build the app where it is missing', async () => {
   const { url } = await serveStandIns();

@@ -1,4 +1,10 @@
+import { readFileSync } from 'node:fs';
+import { backendPath } from '../../src/paths';
+
 export const EN_TO_ES = { source: 'en', target: 'es' };
+
+/** A PNG that says "Farmacia abierta 24 horas". */
+export const PHARMACY_SIGN = readFileSync(backendPath('data', 'reader-sample.png'));
 
 export function postJson(url: string, body: unknown, init: RequestInit = {}): Promise<Response> {
   const headers = { 'content-type': 'application/json', ...init.headers };

@@ -3,6 +3,8 @@ import { join } from 'node:path';
 
 export const LORITO = join(import.meta.dirname, '..', '..', '..', 'bin', 'lorito.js');
 
+export const LOOPBACK_ONLY = { PORT: '0', LORITO_HOST: '127.0.0.1', LORITO_OCR_DOWNLOAD: 'off' };
+
 export interface BackendProcess {
   url: string;
   /** All that it has printed so far. */
@@ -13,7 +15,7 @@ export interface BackendProcess {
 
 /** Runs the built `lorito` command on a free loopback port, and resolves once it says that it is ready. */
 export function startBackend(settings: NodeJS.ProcessEnv = {}, command = LORITO): Promise<BackendProcess> {
-  const env = { ...process.env, PORT: '0', LORITO_HOST: '127.0.0.1', ...settings };
+  const env = { ...process.env, ...LOOPBACK_ONLY, ...settings };
   const child = spawn(process.execPath, [command], { env, stdio: ['ignore', 'pipe', 'pipe'] });
   const exited = new Promise<number | null>((resolve) => child.once('close', resolve));
   const kill = (): boolean => child.kill('SIGKILL');

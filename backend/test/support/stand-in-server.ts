@@ -6,6 +6,7 @@ import { expect, onTestFinished } from 'vitest';
 import { readSettings } from '../../src/config/settings';
 import { startServer, type ServerOptions } from '../../src/http/server';
 import type { Services } from '../../src/http/services';
+import { LOOPBACK_ONLY } from './backend-process';
 
 const healthy = { health: () => ({ name: 'Stand-in', ready: true }), waiting: () => 0 };
 
@@ -30,7 +31,7 @@ export async function serveStandIns(settings: NodeJS.ProcessEnv = {}, parts: Par
   const record = (line: string) => logged.push(line);
   const server = await startServer({
     ...STAND_INS,
-    settings: readSettings({ PORT: '0', LORITO_HOST: '127.0.0.1', ...settings }),
+    settings: readSettings({ ...LOOPBACK_ONLY, ...settings }),
     webFolder: join(import.meta.dirname, 'no-web-build'),
     log: { info: record, warn: record },
     ...parts,

@@ -14,8 +14,8 @@ const schema = {
 export const healthRoute: Route = async (app, { engine, photos, admissions }) => {
   app.get('/health', { schema }, async (_request, reply) => {
     const translator = engine.health();
-    const photoReader = photos?.health() ?? { name: 'none', ready: false };
-    const ok = translator.ready && (!photos || photoReader.ready) && !admissions.closed;
+    const photoReader = photos.health();
+    const ok = translator.ready && photoReader.ready && !admissions.closed;
     return reply
       .code(ok ? 200 : 503)
       .send({ status: ok ? 'ok' : 'unavailable', version: VERSION, translator, photoReader });

@@ -21,7 +21,6 @@ const schema = {
 };
 
 export const photoRoute: Route = async (app, { photos, settings, metrics }) => {
-  if (!photos) return;
   const memory = new UploadMemory(settings.uploadMegabytes * 2 ** 20);
   metrics.watch('lorito_waiting_photos', 'Photos accepted and not yet answered.', () => photos.waiting());
   metrics.watch('lorito_upload_bytes', 'Bytes of uploaded photos held in memory.', () => memory.heldBytes);
