@@ -8,6 +8,7 @@ await build({
   entryNames: '[name]',
   outdir: 'dist',
   bundle: true,
+  splitting: true,
   external: Object.keys(manifest.dependencies),
   platform: 'node',
   format: 'esm',

@@ -1,7 +1,9 @@
 import { spawnSync } from 'node:child_process';
-import { join } from 'node:path';
+import { resolve } from 'node:path';
+import { fileURLToPath } from 'node:url';
 
-export const ROOT = join(import.meta.dirname, '..');
+// Not import.meta.dirname: on an old Node, `npm ci` must get as far as `npm start`, which says what is wrong.
+export const ROOT = resolve(fileURLToPath(new URL('..', import.meta.url)));
 
 /** Runs a command line in the checkout with its output shown, and ends this process if it fails. */
 export function run(commandLine) {

@@ -4,11 +4,8 @@
 import { appendFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { dirname, join } from 'node:path';
-import { requireSupportedMachine } from '../bin/machine.js';
 
 const GPU_LIBRARIES = ['cuda', 'shared', 'tensorrt'].map((name) => `libonnxruntime_providers_${name}.so`);
-
-requireSupportedMachine();
 
 // A checkout has no need: its package.json and package-lock.json keep that script from running.
 const installedAsPackage = import.meta.url.includes('/node_modules/');

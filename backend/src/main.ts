@@ -4,7 +4,6 @@ import { SetupProblem } from './config/setup-problem';
 import { VERSION } from './config/version';
 import { startModelEngine } from './engines/translation/model-engine';
 import { requireFreeAddress } from './http/address';
-import { startServer } from './http/server';
 import type { Log } from './log';
 import { createPhotoTranslator } from './ocr/photo-translator';
 import { readerSettings } from './ocr/reader-settings';
@@ -24,7 +23,7 @@ function stopSignal(): Promise<unknown> {
 
 async function serve(settings: Settings): Promise<void> {
   log.info('Loading the models…');
-  const [engine, readers] = await Promise.all([
+  const [engine, readers, { startServer }] = await Promise.all([
     startModelEngine({
       folder: backendPath('models'),
       workers: settings.workers,
@@ -32,6 +31,8 @@ async function serve(settings: Settings): Promise<void> {
       log,
     }),
     Readers.start({ ...readerSettings(settings), log }),
+    // Imported here, so that its libraries load while the models do.
+    import('./http/server'),
   ]);
   const texts = createTextTranslator({ engine, cache: settings.cache });
   const photos = createPhotoTranslator({ readers, texts, queueLimit: settings.maxWaitingPhotos });
@@ -64,5 +65,5 @@ async function main(): Promise<void> {
 await main().catch((error: unknown) => {
   if (!(error instanceof SetupProblem)) throw error;
   log.warn(error.message);
-  process.exitCode = 1;
+  process.exit(1);
 });
