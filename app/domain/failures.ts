@@ -16,6 +16,11 @@ export function failureOfStatus(status: number): FailureCode {
 
 export type StorageProblem = 'full' | 'locked' | 'otherTab' | 'insecure' | 'newer' | 'failed';
 
+/** True for a problem that lasts until the user does something, and so gets a banner and not a toast at each save. */
+export function isLasting(problem: StorageProblem): boolean {
+  return problem === 'otherTab' || problem === 'insecure' || problem === 'newer';
+}
+
 export class StorageFailure extends Error {
   constructor(readonly problem: StorageProblem) {
     super(`Storage failed: ${problem}`);

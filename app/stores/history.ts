@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 import { commonWording } from '@/constants/wording/common';
 import { failureWording } from '@/constants/wording/failures';
-import { storageProblemOf } from '@/domain/failures';
+import { type StorageProblem, storageProblemOf } from '@/domain/failures';
 import type { TranslationDraft } from '@/domain/history';
 import { type Services, services } from '@/services';
 import type { SavedEntry } from '@/services/storage/history';
@@ -11,33 +11,32 @@ import { incidents } from './signals';
 import { showToast } from './toast';
 
 type Change<Result> = (services: Services) => Promise<Result>;
+type ProblemTest = (problem: StorageProblem) => boolean;
 
 /** Goes up after each change to the history, so that whatever shows it reads again. */
 export const useHistoryRevision = create(() => ({ revision: 0 }));
 
-/** Every write goes through here. A failure is told to the user and gives null. */
-export async function changeHistory<Result>(change: Change<Result>): Promise<Result | null> {
+/** Every write goes through here. A failure is told to the user, unless `alreadyShown`, and gives null. */
+export async function changeHistory<Result>(change: Change<Result>, alreadyShown?: ProblemTest): Promise<Result | null> {
   try {
     const result = await change(services());
     useHistoryRevision.setState(({ revision }) => ({ revision: revision + 1 }));
     return result;
   } catch (error) {
+    const problem = storageProblemOf(error);
     incidents.emit('storage');
-    showToast(wordsOf(failureWording).storage[storageProblemOf(error)]);
+    if (!alreadyShown?.(problem)) showToast(wordsOf(failureWording).storage[problem]);
     return null;
   }
 }
 
 /** A change that stores new words: with Save history off it is skipped, and gives null. */
-export async function addToHistory<Result>(change: Change<Result>): Promise<Result | null> {
-  return useSettings.getState().saveHistory ? changeHistory(change) : null;
+export async function addToHistory<Result>(change: Change<Result>, alreadyShown?: ProblemTest): Promise<Result | null> {
+  return useSettings.getState().saveHistory ? changeHistory(change, alreadyShown) : null;
 }
 
-export function saveTranslation(
-  draft: TranslationDraft,
-  replacing?: string | null,
-): Promise<SavedEntry | null> {
-  return addToHistory(({ history }) => history.save(draft, replacing));
+export function saveTranslation(draft: TranslationDraft): Promise<SavedEntry | null> {
+  return addToHistory(({ history }) => history.save(draft));
 }
 
 /** For a save that the user asked for: runs it now or, with Save history off, offers "Turn on and save". */

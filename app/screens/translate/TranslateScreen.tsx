@@ -1,9 +1,33 @@
-import type { ReactElement } from 'react';
-import { Header } from '@/components/ui/Header';
+import { useFocusEffect } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+import { Answer } from '@/components/translate/Answer';
+import { InputCard } from '@/components/translate/InputCard';
+import { LanguageBar } from '@/components/translate/LanguageBar';
+import { StorageBanner } from '@/components/translate/StorageBanner';
+import { TranslateHeader } from '@/components/translate/TranslateHeader';
+import { TypingScroller } from '@/components/translate/TypingScroller';
+import { Welcome } from '@/components/translate/Welcome';
+import { OfflineBanner } from '@/components/translation/OfflineBanner';
 import { Screen } from '@/components/ui/Screen';
-import { commonWording } from '@/constants/wording/common';
-import { useWording } from '@/hooks/useWording';
+import { visitTranslate } from '@/stores/translate';
 
 export function TranslateScreen(): ReactElement {
-  return <Screen header={<Header title={useWording(commonWording).tabs.Translate} />} />;
+  const [typing, setTyping] = useState(false);
+  useFocusEffect(visitTranslate);
+  const bar = (
+    <>
+      <OfflineBanner />
+      <StorageBanner />
+      <LanguageBar />
+    </>
+  );
+  return (
+    <Screen layout="bare">
+      <TypingScroller header={<TranslateHeader />} bar={bar} typing={typing}>
+        <InputCard onTypingChange={setTyping} />
+        <Answer />
+        <Welcome />
+      </TypingScroller>
+    </Screen>
+  );
 }

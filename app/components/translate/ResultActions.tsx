@@ -1,0 +1,40 @@
+import Maximize2 from 'lucide-react-native/icons/maximize-2';
+import { type ReactElement, useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { CopyButton } from '@/components/translation/CopyButton';
+import { ShowLarge } from '@/components/translation/ShowLarge';
+import { StarButton } from '@/components/translation/StarButton';
+import { IconButton } from '@/components/ui/IconButton';
+import { commonWording } from '@/constants/wording/common';
+import { useTextStar } from '@/hooks/useTextStar';
+import { useWording } from '@/hooks/useWording';
+import { useTranslate } from '@/stores/translate';
+import type { ResultProps } from './resultProps';
+
+export function ResultActions({ result, current }: ResultProps): ReactElement {
+  const words = useWording(commonWording);
+  const [large, setLarge] = useState(false);
+  const sourceType = useTranslate((state) => state.sourceType);
+  const star = useTextStar({ ...result, sourceType });
+  const look = { variant: 'card', disabled: !current } as const;
+  const showLarge = (): void => {
+    Keyboard.dismiss();
+    setLarge(true);
+  };
+  return (
+    <View style={styles.actions}>
+      <View style={styles.group}></View>
+      <View style={styles.group}>
+        <IconButton icon={Maximize2} label={words.showLarge} onPress={showLarge} {...look} />
+        <CopyButton text={result.targetText} {...look} />
+        <StarButton {...star} {...look} />
+      </View>
+      {large && <ShowLarge text={result} onClose={() => setLarge(false)} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', justifyContent: 'space-between' },
+  group: { flexDirection: 'row', gap: 9 },
+});

@@ -1,0 +1,88 @@
+import { otherLanguage } from '@lorito/contract';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { ActivityIndicator, View } from 'react-native';
+import { Warnings } from '@/components/translation/Warnings';
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { opacity, radius, spacing } from '@/constants/theme';
+import { commonWording } from '@/constants/wording/common';
+import { translateWording } from '@/constants/wording/translate';
+import { resultSize } from '@/domain/textSize';
+import { themedStyles, useColors } from '@/hooks/useTheme';
+import { useWording } from '@/hooks/useWording';
+import { useSettings } from '@/stores/settings';
+import { chooseFormality, useTranslate } from '@/stores/translate';
+import { BackCheck } from './BackCheck';
+import { ResultActions } from './ResultActions';
+import type { ResultProps } from './resultProps';
+
+const FORMALITIES = [
+  { value: 'informal', label: 'tú' },
+  { value: 'formal', label: 'usted' },
+] as const;
+
+function Heading({ children }: PropsWithChildren): ReactElement {
+  const styles = useStyles();
+  const { accent } = useColors();
+  const { languages } = useWording(commonWording);
+  const words = useWording(translateWording);
+  const language = useTranslate((state) => state.result?.targetLang ?? otherLanguage(state.inputLang));
+  const loading = useTranslate((state) => state.status === 'loading');
+  return (
+    <View style={styles.heading}>
+      <AppText variant="captionStrong" color="quiet">
+        {languages[language]}
+      </AppText>
+      <View style={styles.progress}>{loading && <ActivityIndicator aria-label={words.translating} color={accent} />}</View>
+      {children}
+    </View>
+  );
+}
+
+/** Holds the result's place until the first one arrives. */
+export function PendingCard(): ReactElement {
+  const styles = useStyles();
+  return (
+    <Card tone="peach" aria-busy style={styles.card}>
+      <Heading />
+      <View style={styles.line} />
+      <View style={[styles.line, styles.shortLine]} />
+    </Card>
+  );
+}
+
+export function ResultCard({ result, current }: ResultProps): ReactElement {
+  const styles = useStyles();
+  const words = useWording(translateWording);
+  const formality = useSettings((settings) => settings.formality);
+  return (
+    <Card tone="peach" role="region" aria-label={words.translation} style={styles.card}>
+      <Heading>
+        {result.formalityMatters && (
+          <SegmentedControl label={words.formality} options={FORMALITIES} value={formality} disabled={!current} onChange={chooseFormality} />
+        )}
+      </Heading>
+      <View style={[styles.text, !current && styles.dimmed]}>
+        <View role="status" aria-busy={!current}>
+          <AppText variant="result" selectable language={result.targetLang} style={resultSize(result.targetText)}>
+            {result.targetText}
+          </AppText>
+        </View>
+        <Warnings warnings={result.warnings} />
+      </View>
+      {!result.entries?.length && <BackCheck result={result} current={current} />}
+      <ResultActions result={result} current={current} />
+    </Card>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  card: { paddingTop: spacing.small },
+  heading: { minHeight: 44, flexDirection: 'row', alignItems: 'center', gap: spacing.small },
+  progress: { flex: 1, alignItems: 'flex-start' },
+  text: { gap: spacing.small, paddingBottom: spacing.gap },
+  dimmed: { opacity: opacity.dimmed },
+  line: { height: 20, marginVertical: 6, borderRadius: radius.round, backgroundColor: colors.deepPeach },
+  shortLine: { width: '55%' },
+}));

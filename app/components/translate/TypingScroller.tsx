@@ -1,0 +1,59 @@
+import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { spacing, TAB_BAR_CLEARANCE } from '@/constants/theme';
+import { useTypingRoom } from '@/hooks/useTypingRoom';
+
+interface TypingScrollerProps {
+  /** Scrolls away first when the keyboard needs room. */
+  header: ReactNode;
+  /** Scrolls away too on a small phone. */
+  bar: ReactNode;
+  typing: boolean;
+  children: ReactNode;
+}
+
+/** Keeps the input and the result above the keyboard, by scrolling what is over them out of the way. */
+export function TypingScroller({ header, bar, typing, children }: TypingScrollerProps): ReactElement {
+  const { keyboardHeight, cramped, tight } = useTypingRoom();
+  const scroller = useRef<ScrollView>(null);
+  const [viewHeight, setViewHeight] = useState(0);
+  const [headerHeight, setHeaderHeight] = useState(0);
+  const [barHeight, setBarHeight] = useState(0);
+  const hidden = cramped ? headerHeight + (tight ? barHeight : 0) : 0;
+
+  useEffect(() => {
+    if (typing && hidden > 0) scroller.current?.scrollTo({ y: hidden });
+  }, [typing, hidden]);
+
+  useEffect(() => {
+    if (!cramped) scroller.current?.scrollTo({ y: 0 });
+  }, [cramped]);
+
+  return (
+    <ScrollView
+      ref={scroller}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="interactive"
+      onLayout={({ nativeEvent }) => setViewHeight(nativeEvent.layout.height)}
+      contentContainerStyle={[
+        styles.content,
+        { paddingBottom: Math.max(TAB_BAR_CLEARANCE, keyboardHeight) },
+        cramped && { minHeight: viewHeight + hidden },
+      ]}
+    >
+      <View onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}>{header}</View>
+      <View onLayout={({ nativeEvent }) => setBarHeight(nativeEvent.layout.height)} style={styles.bar}>
+        {bar}
+      </View>
+      <View style={styles.body}>{children}</View>
+    </ScrollView>
+  );
+}
+
+const section = { gap: spacing.gap, paddingHorizontal: spacing.margin, paddingTop: spacing.tiny };
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+  bar: { ...section, paddingBottom: spacing.small },
+  body: { ...section, flexGrow: 1 },
+});
