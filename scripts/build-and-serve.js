@@ -8,7 +8,7 @@ if (!existsSync(join(ROOT, 'node_modules', 'esbuild'))) {
   process.exit(1);
 }
 
-await import('../backend/build.js');
+run('node backend/build.js');
 
 const serving = process.argv.length === 2;
 if (serving && !isWebBuildFresh()) {

@@ -14,6 +14,6 @@ const settingUpCheckout = !['pack', 'publish'].includes(command) && !global && r
 
 if (!settingUpCheckout) {
   rmSync(join(ROOT, 'backend', 'dist'), { recursive: true, force: true });
-  await import('../backend/build.js');
+  run('node backend/build.js');
   if (!isWebBuildFresh()) run('npm run build:web');
 }
