@@ -1,7 +1,7 @@
 import { otherLanguage, type Formality, type Language, type SpanishRegion } from '@lorito/contract';
 import { forRegion, type Entry, type Phrase } from './entries';
 import { punctuate, splitEnds } from './punctuation';
-import { isInCapitals, isSpellingOf, keyOf } from './spelling';
+import { contracted, isInCapitals, isSpellingOf, keyOf } from './spelling';
 
 export interface AnswerOptions {
   source: Language;
@@ -17,6 +17,8 @@ export interface Answer {
 interface Reading {
   text: string;
   spain: boolean;
+  /** A verb as a dictionary cites it. With end punctuation the same words are a command: "Pay attention!" */
+  infinitive: boolean;
   translations: Phrase[];
 }
 
@@ -24,6 +26,7 @@ export type AnswerIndex = Record<Language, Map<string, Reading[]>>;
 
 /** No entry is near this long, so longer text is not worth folding. */
 const MAX_LENGTH = 160;
+const ACRONYM = /^[A-Z&]{2,4}$/;
 
 const QUESTION_WORDING: Record<Language, RegExp> = {
   en: /^(wh(at|ere|en|o|y|ich)|how|is|are|do|does|did|can|could|may|have|would|will)\b.* /,
@@ -35,10 +38,12 @@ export function indexAnswers(entries: Entry[]): AnswerIndex {
   for (const entry of entries) {
     for (const source of entry.sources) {
       const translations = entry[otherLanguage(source)];
-      for (const { formal, informal, spain } of entry[source]) {
+      for (const { formal, informal, spain, pattern } of entry[source]) {
+        const infinitive = pattern?.includes('~') ?? false;
         for (const text of formal === informal ? [formal] : [formal, informal]) {
           const key = keyOf(text);
-          index[source].set(key, (index[source].get(key) ?? []).concat({ text, spain, translations }));
+          const reading = { text, spain, infinitive, translations };
+          index[source].set(key, (index[source].get(key) ?? []).concat(reading));
         }
       }
     }
@@ -50,7 +55,9 @@ export function findAnswer(index: AnswerIndex, text: string, options: AnswerOpti
   if (text.length > MAX_LENGTH) return undefined;
   const { source, formality = 'formal', region } = options;
   const { opening, words, ending, closing } = splitEnds(text);
-  const spelt = (index[source].get(keyOf(words)) ?? []).filter((reading) => isWordingOf(words, reading));
+  const spelt = (source === 'en' ? [words, contracted(words)] : [words]).flatMap((wording) =>
+    (index[source].get(keyOf(wording)) ?? []).filter((reading) => isWordingOf(wording, reading)),
+  );
   const readings = inSameMood(spelt, ending, source);
   if (readings.length === 0) return undefined;
 
@@ -74,7 +81,7 @@ function isWordingOf(words: string, { text }: Reading): boolean {
 /** Speech comes unpunctuated, so text with no "?" may still be a question if its wording shows it. */
 function inSameMood(readings: Reading[], ending: string, source: Language): Reading[] {
   if (ending.includes('?')) return readings.filter(asks);
-  const statements = readings.filter((reading) => !asks(reading));
+  const statements = readings.filter((reading) => !asks(reading) && !(reading.infinitive && ending));
   return statements.length > 0
     ? statements
     : readings.filter(({ text }) => QUESTION_WORDING[source].test(text));
@@ -85,7 +92,6 @@ function asks({ text }: Reading): boolean {
 }
 
 function withCaseOf(words: string, translation: string, reading: Reading): string {
-  if (isInCapitals(reading.text)) return translation;
-  if (isInCapitals(words)) return translation.toUpperCase();
+  if (isInCapitals(words) && !ACRONYM.test(reading.text)) return translation.toUpperCase();
   return /^\p{Lu}/u.test(words) ? translation[0].toUpperCase() + translation.slice(1) : translation;
 }

@@ -7,6 +7,8 @@ export interface Phrase extends Record<Formality, string> {
   spain: boolean;
   /** The words to look for in a sentence, `~` marks included. Absent where a hint could misfire. */
   pattern: string | undefined;
+  /** With a capital it may be a name, as "Ginger" is, and so gets no hint. */
+  alsoName: boolean;
 }
 
 export interface Entry extends Record<Language, Phrase[]> {
@@ -55,7 +57,8 @@ function parseEntry(line: string): Entry {
 
 function parsePhrase(marked: string): Phrase {
   const spain = marked.startsWith('@');
-  const hinted = marked.startsWith('+', Number(spain));
+  const alsoName = marked.startsWith('*', Number(spain));
+  const hinted = alsoName || marked.startsWith('+', Number(spain));
   const pattern = marked.slice(Number(spain) + Number(hinted));
   const text = pattern.replaceAll('~', '');
   const addresses = text.includes('[');
@@ -64,5 +67,6 @@ function parsePhrase(marked: string): Phrase {
     informal: addresses ? text.replace(USTED_OR_TU, '$2') : text,
     spain,
     pattern: hinted ? pattern : undefined,
+    alsoName,
   };
 }

@@ -1,6 +1,6 @@
 import { otherLanguage, type Language, type SpanishRegion } from '@lorito/contract';
 import { forRegion, type Entry, type Phrase } from './entries';
-import { fitsWord } from './forms';
+import { formsOf } from './forms';
 import { isSpellingOf, keyOf } from './spelling';
 
 export interface HintOptions {
@@ -19,6 +19,7 @@ interface Term {
   /** The place in `keys` of the word that the term is filed under. */
   anchor: number;
   spain: boolean;
+  alsoName: boolean;
   translations: Phrase[];
 }
 
@@ -37,8 +38,6 @@ export type HintIndex = Record<Language, Map<string, Term[]>>;
 
 /** As many as the model is trained to take. */
 const MAX_HINTS = 3;
-/** Terms are filed under this many letters of one word, which its regular forms share. */
-const STEM_LENGTH = 5;
 const WORD = /[\p{L}\p{M}\p{N}]+(?:['’][\p{L}\p{M}]+)*/gu;
 /** A term's words are parted by spaces and hyphens alone, so that none straddles two clauses. */
 const UNBROKEN = /^[\p{L}\p{M}\p{N}\s'’-]+$/u;
@@ -51,13 +50,14 @@ export function indexHints(entries: Entry[]): HintIndex {
   for (const entry of entries) {
     for (const source of entry.sources) {
       const translations = entry[otherLanguage(source)];
-      for (const { pattern, spain } of entry[source]) {
+      for (const { pattern, spain, alsoName } of entry[source]) {
         if (pattern === undefined) continue;
         const keys = keyOf(pattern).split(' ');
         const anchor = anchorOf(keys);
-        const stem = keys[anchor].slice(0, STEM_LENGTH);
-        const term = { pattern, keys, anchor, spain, translations };
-        index[source].set(stem, (index[source].get(stem) ?? []).concat(term));
+        const term = { pattern, keys, anchor, spain, alsoName, translations };
+        for (const form of inflectionsOf(keys[anchor], source) ?? [keys[anchor]]) {
+          index[source].set(form, (index[source].get(form) ?? []).concat(term));
+        }
       }
     }
   }
@@ -89,7 +89,7 @@ function findMatches(index: HintIndex, sentence: string, source: Language): Matc
   const words = wordsOf(sentence);
   const matches: Match[] = [];
   words.forEach(({ key }, place) => {
-    for (const term of index[source].get(key.slice(0, STEM_LENGTH)) ?? []) {
+    for (const term of index[source].get(key) ?? []) {
       const first = place - term.anchor;
       const last = first + term.keys.length - 1;
       if (first < 0 || last >= words.length) continue;
@@ -104,6 +104,14 @@ function findMatches(index: HintIndex, sentence: string, source: Language): Matc
   return matches;
 }
 
+function inflectionsOf(wanted: string, language: Language): Set<string> | undefined {
+  return wanted.endsWith('~') ? formsOf(wanted.slice(0, -1), language) : undefined;
+}
+
+function fitsWord(key: string, wanted: string, language: Language): boolean {
+  return inflectionsOf(wanted, language)?.has(key) ?? key === wanted;
+}
+
 function wordsOf(sentence: string): Word[] {
   return Array.from(sentence.matchAll(WORD), ({ 0: word, index: start }) => ({
     key: keyOf(word),
@@ -112,7 +120,8 @@ function wordsOf(sentence: string): Word[] {
   }));
 }
 
-function isWrittenAs(written: string, { pattern }: Term): boolean {
+function isWrittenAs(written: string, { pattern, alsoName }: Term): boolean {
+  if (alsoName && written !== written.toLowerCase()) return false;
   return UNBROKEN.test(written) && (pattern.includes('~') || isSpellingOf(written, pattern));
 }
 
