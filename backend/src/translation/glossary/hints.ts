@@ -1,6 +1,7 @@
-import { otherLanguage, type Language, type SpanishRegion } from '@lorito/contract';
-import { forRegion, type Entry, type Phrase } from './entries';
+import type { Language, SpanishRegion } from '@lorito/contract';
+import { forRegion, inflects, type Phrase } from './entries';
 import { formsOf } from './forms';
+import type { PhraseIndex } from './phrase-index';
 import { isSpellingOf, keyOf } from './spelling';
 
 export interface HintOptions {
@@ -13,28 +14,18 @@ export interface Hint {
   meaning: string;
 }
 
-interface Term {
-  pattern: string;
-  keys: string[];
-  /** The place in `keys` of the word that the term is filed under. */
-  anchor: number;
-  spain: boolean;
-  alsoName: boolean;
-  translations: Phrase[];
+interface Span {
+  start: number;
+  end: number;
 }
 
-interface Word {
+interface Word extends Span {
   key: string;
-  start: number;
-  end: number;
 }
 
-interface Match extends Pick<Term, 'spain' | 'translations'> {
-  start: number;
-  end: number;
+interface Match extends Span {
+  phrase: Phrase;
 }
-
-export type HintIndex = Record<Language, Map<string, Term[]>>;
 
 /** As many as the model is trained to take. */
 const MAX_HINTS = 3;
@@ -45,31 +36,21 @@ const UNBROKEN = /^[\p{L}\p{M}\p{N}\s'’-]+$/u;
 const STAND_IN = /\b(someone|one's|oneself)\b/;
 const EXPLANATION = / \(.*\)$/;
 
-export function indexHints(entries: Entry[]): HintIndex {
-  const index: HintIndex = { en: new Map(), es: new Map() };
-  for (const entry of entries) {
-    for (const source of entry.sources) {
-      const translations = entry[otherLanguage(source)];
-      for (const { pattern, spain, alsoName } of entry[source]) {
-        if (pattern === undefined) continue;
-        const keys = keyOf(pattern).split(' ');
-        const anchor = anchorOf(keys);
-        const term = { pattern, keys, anchor, spain, alsoName, translations };
-        for (const form of inflectionsOf(keys[anchor], source) ?? [keys[anchor]]) {
-          index[source].set(form, (index[source].get(form) ?? []).concat(term));
-        }
-      }
-    }
-  }
-  return index;
+/** A term is filed under its anchor, in every form that the anchor may take. */
+export function hintKeys({ pattern, language }: Phrase): Iterable<string> {
+  if (pattern === undefined) return [];
+  const anchor = anchorOf(keyOf(pattern).split(' '));
+  return inflectionsOf(anchor, language) ?? [anchor];
 }
 
-export function findHints(index: HintIndex, sentence: string, { source, region }: HintOptions): Hint[] {
+export function findHints(index: PhraseIndex, sentence: string, { source, region }: HintOptions): Hint[] {
   let matches = findMatches(index, sentence, source).sort((a, b) => b.end - b.start - (a.end - a.start));
   const hints: Hint[] = [];
   while (matches.length > 0 && hints.length < MAX_HINTS) {
     const { start, end } = matches[0];
-    const senses = matches.filter((match) => match.start === start && match.end === end);
+    const senses = matches
+      .filter((match) => match.start === start && match.end === end)
+      .map(({ phrase }) => phrase);
     const term = sentence.slice(start, end);
     if (!hints.some((hint) => hint.term === term)) {
       hints.push({ term, meaning: meaningOf(forRegion(senses, region), region) });
@@ -80,28 +61,34 @@ export function findHints(index: HintIndex, sentence: string, { source, region }
 }
 
 /** The longest word that does not inflect is likely the rarest, and so brings up the fewest terms. */
-function anchorOf(keys: string[]): number {
-  const weights = keys.map((key) => (key.endsWith('~') ? 0 : key.length));
-  return weights.indexOf(Math.max(...weights));
+function anchorOf(keys: string[]): string {
+  return keys.reduce((best, key) => (rarity(key) > rarity(best) ? key : best));
 }
 
-function findMatches(index: HintIndex, sentence: string, source: Language): Match[] {
+function rarity(key: string): number {
+  return key.endsWith('~') ? 0 : key.length;
+}
+
+function findMatches(index: PhraseIndex, sentence: string, source: Language): Match[] {
   const words = wordsOf(sentence);
   const matches: Match[] = [];
   words.forEach(({ key }, place) => {
-    for (const term of index[source].get(key) ?? []) {
-      const first = place - term.anchor;
-      const last = first + term.keys.length - 1;
-      if (first < 0 || last >= words.length) continue;
-      if (!term.keys.every((wanted, offset) => fitsWord(words[first + offset].key, wanted, source))) continue;
-      const { start } = words[first];
-      const { end } = words[last];
-      if (isWrittenAs(sentence.slice(start, end), term)) {
-        matches.push({ start, end, spain: term.spain, translations: term.translations });
-      }
+    for (const phrase of index[source].get(key) ?? []) {
+      const span = spanAnchoredAt(place, words, phrase);
+      if (span && isWrittenAs(sentence.slice(span.start, span.end), phrase))
+        matches.push({ ...span, phrase });
     }
   });
   return matches;
+}
+
+function spanAnchoredAt(place: number, words: Word[], { pattern = '', language }: Phrase): Span | undefined {
+  const keys = keyOf(pattern).split(' ');
+  const first = place - keys.indexOf(anchorOf(keys));
+  const last = first + keys.length - 1;
+  if (first < 0 || last >= words.length) return undefined;
+  const fits = keys.every((wanted, offset) => fitsWord(words[first + offset].key, wanted, language));
+  return fits ? { start: words[first].start, end: words[last].end } : undefined;
 }
 
 function inflectionsOf(wanted: string, language: Language): Set<string> | undefined {
@@ -120,12 +107,12 @@ function wordsOf(sentence: string): Word[] {
   }));
 }
 
-function isWrittenAs(written: string, { pattern, alsoName }: Term): boolean {
-  if (alsoName && written !== written.toLowerCase()) return false;
-  return UNBROKEN.test(written) && (pattern.includes('~') || isSpellingOf(written, pattern));
+function isWrittenAs(written: string, phrase: Phrase): boolean {
+  if (phrase.alsoName && written !== written.toLowerCase()) return false;
+  return UNBROKEN.test(written) && (inflects(phrase) || isSpellingOf(written, phrase.formal));
 }
 
-function meaningOf({ translations }: Match, region?: SpanishRegion): string {
+function meaningOf({ translations }: Phrase, region?: SpanishRegion): string {
   const plain = translations.filter(({ formal }) => !STAND_IN.test(formal));
   return forRegion(plain.length > 0 ? plain : translations, region).formal.replace(EXPLANATION, '');
 }

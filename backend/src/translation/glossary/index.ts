@@ -1,6 +1,7 @@
-import { findAnswer, indexAnswers, type Answer, type AnswerOptions } from './answers';
-import { readEntries, type Entry } from './entries';
-import { findHints, indexHints, type Hint, type HintOptions } from './hints';
+import { answerKeys, findAnswer, type Answer, type AnswerOptions } from './answers';
+import { readEntries, type Phrase } from './entries';
+import { findHints, hintKeys, type Hint, type HintOptions } from './hints';
+import { indexPhrases } from './phrase-index';
 
 export type { Answer, Hint };
 
@@ -15,9 +16,9 @@ export function loadGlossary(folder: string): Glossary {
   return createGlossary(readEntries(folder));
 }
 
-export function createGlossary(entries: Entry[]): Glossary {
-  const answers = indexAnswers(entries);
-  const terms = indexHints(entries);
+export function createGlossary(phrases: Phrase[]): Glossary {
+  const answers = indexPhrases(phrases, answerKeys);
+  const terms = indexPhrases(phrases, hintKeys);
   return {
     answer: (text, options) => findAnswer(answers, text, options),
     hints: (sentence, options) => findHints(terms, sentence, options),
