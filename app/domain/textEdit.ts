@@ -38,7 +38,10 @@ function textAfterInsertion(before: string, after: string): string {
   const { start, end } = untouchedEnds(before, after);
   if (start + end < before.length) return '';
   // Two different characters can begin alike, so step back to where one begins.
-  const head = wholeCharactersWithin(before, countCharacters(before.slice(0, start).replace(/[\uD800-\uDBFF]$/, '')));
+  const head = wholeCharactersWithin(
+    before,
+    countCharacters(before.slice(0, start).replace(/[\uD800-\uDBFF]$/, '')),
+  );
   const tail = before.slice(head.length);
   return after.endsWith(tail) ? tail : '';
 }

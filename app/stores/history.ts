@@ -17,7 +17,10 @@ type ProblemTest = (problem: StorageProblem) => boolean;
 export const useHistoryRevision = create(() => ({ revision: 0 }));
 
 /** Every write goes through here. A failure is told to the user, unless `alreadyShown`, and gives null. */
-export async function changeHistory<Result>(change: Change<Result>, alreadyShown?: ProblemTest): Promise<Result | null> {
+export async function changeHistory<Result>(
+  change: Change<Result>,
+  alreadyShown?: ProblemTest,
+): Promise<Result | null> {
   try {
     const result = await change(services());
     useHistoryRevision.setState(({ revision }) => ({ revision: revision + 1 }));
@@ -31,7 +34,10 @@ export async function changeHistory<Result>(change: Change<Result>, alreadyShown
 }
 
 /** A change that stores new words: with Save history off it is skipped, and gives null. */
-export async function addToHistory<Result>(change: Change<Result>, alreadyShown?: ProblemTest): Promise<Result | null> {
+export async function addToHistory<Result>(
+  change: Change<Result>,
+  alreadyShown?: ProblemTest,
+): Promise<Result | null> {
   return useSettings.getState().saveHistory ? changeHistory(change, alreadyShown) : null;
 }
 

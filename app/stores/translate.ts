@@ -12,6 +12,7 @@ import { EditingRun } from './editingRun';
 import { requestTranslation, type TranslationResult } from './requests';
 import { changeSettings, useSettings } from './settings';
 import { dataWiped } from './signals';
+import { speak } from './speech';
 import { showToast } from './toast';
 
 const TYPING_PAUSE_MS = 600;
@@ -32,7 +33,15 @@ interface TranslateState {
 }
 
 function blank(): Omit<TranslateState, 'inputLang'> {
-  return { input: '', sourceType: 'text', status: 'idle', result: null, failure: null, run: new EditingRun(), speakNext: false };
+  return {
+    input: '',
+    sourceType: 'text',
+    status: 'idle',
+    result: null,
+    failure: null,
+    run: new EditingRun(),
+    speakNext: false,
+  };
 }
 
 export const useTranslate = create<TranslateState>(() => ({ ...blank(), inputLang: 'en' }));
@@ -58,9 +67,10 @@ function withinLimit(text: string, before?: string): string {
 }
 
 function showResult(result: TranslationResult): void {
-  const { run, sourceType } = getState();
+  const { run, sourceType, speakNext } = getState();
   setState({ status: 'success', result, failure: null, speakNext: false });
-  announce(result.targetText);
+  if (speakNext && useSettings.getState().autoSpeak) void speak(result.targetText, result.targetLang);
+  else announce(result.targetText);
   run.record({ ...result, sourceType });
 }
 
@@ -131,7 +141,12 @@ export function retryInput(): void {
 
 export function translateSpoken(transcript: string): void {
   clearInput();
-  setState({ input: withinLimit(transcript), inputLang: sourceLanguage(), sourceType: 'voice', speakNext: true });
+  setState({
+    input: withinLimit(transcript),
+    inputLang: sourceLanguage(),
+    sourceType: 'voice',
+    speakNext: true,
+  });
   submitInput();
 }
 

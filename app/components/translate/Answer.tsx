@@ -27,7 +27,13 @@ export function Answer(): ReactElement | null {
   return (
     <>
       {result.looksLike === result.targetLang && (
-        <Chip icon={ArrowLeftRight} label={words.looksLike[result.looksLike]} disabled={!current} onPress={turnPairRound} style={styles.hint} />
+        <Chip
+          icon={ArrowLeftRight}
+          label={words.looksLike[result.looksLike]}
+          disabled={!current}
+          onPress={turnPairRound}
+          style={styles.hint}
+        />
       )}
       <ResultCard result={result} current={current} />
       <WordCard result={result} current={current} />

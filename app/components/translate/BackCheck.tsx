@@ -55,6 +55,11 @@ export function BackCheck({ result, current }: ResultProps): ReactElement {
 const useStyles = themedStyles((colors) => ({
   link: { alignSelf: 'flex-start', marginTop: -spacing.gap },
   answer: { marginBottom: spacing.gap },
-  panel: { padding: spacing.gap, paddingVertical: spacing.small, borderRadius: radius.small, backgroundColor: colors.card },
+  panel: {
+    padding: spacing.gap,
+    paddingVertical: spacing.small,
+    borderRadius: radius.small,
+    backgroundColor: colors.card,
+  },
   dimmed: { opacity: opacity.dimmed },
 }));

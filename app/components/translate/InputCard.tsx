@@ -10,6 +10,7 @@ import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
 import { TextField, type TextFieldProps } from '@/components/ui/TextField';
+import { SpeakButton } from '@/components/voice/SpeakButton';
 import { spacing, typography } from '@/constants/theme';
 import { translateWording } from '@/constants/wording/translate';
 import { useTypingRoom } from '@/hooks/useTypingRoom';
@@ -22,17 +23,38 @@ import { clearInput, editInput, hasWords, pasteInput, submitInput, useTranslate 
 
 function SourceField(props: TextFieldProps): ReactElement {
   const input = useTranslate((state) => state.input);
-  return <TextField multiline variant="input" textAlignVertical="top" value={input} onChangeText={editInput} {...props} />;
+  return (
+    <TextField
+      multiline
+      variant="input"
+      textAlignVertical="top"
+      value={input}
+      onChangeText={editInput}
+      {...props}
+    />
+  );
 }
 
 function Counter(): ReactElement {
   const words = useWording(translateWording);
   const count = useTranslate((state) => countCharacters(state.input));
   return (
-    <AppText variant="caption" color={count < LIMITS.textCharacters ? 'quiet' : 'danger'} style={styles.counter}>
+    <AppText
+      variant="caption"
+      color={count < LIMITS.textCharacters ? 'quiet' : 'danger'}
+      style={styles.counter}
+    >
       {words.counter(count)}
     </AppText>
   );
+}
+
+function SpeakSource({ language }: { language: Language }): ReactElement | null {
+  const words = useWording(translateWording);
+  const text = useTranslate((state) => state.input.trim());
+  return text ? (
+    <SpeakButton text={text} language={language} label={words.speakOriginal} iconSize={22} />
+  ) : null;
 }
 
 function submit(): void {
@@ -43,7 +65,7 @@ function submit(): void {
 /** The input with its Translate button, which moves inside the card when the keyboard leaves little room. */
 export function InputCard({ onTypingChange }: { onTypingChange: (typing: boolean) => void }): ReactElement {
   const words = useWording(translateWording);
-  const language: Language = useSettings((settings) => settings.lastPair.source);
+  const language = useSettings((settings) => settings.lastPair.source);
   const empty = useTranslate((state) => state.input === '');
   const online = useDevice((device) => device.online);
   // After a failure, Retry takes the Translate button's job.
@@ -59,13 +81,19 @@ export function InputCard({ onTypingChange }: { onTypingChange: (typing: boolean
           placeholder={words.placeholder[language]}
           onFocus={() => onTypingChange(true)}
           onBlur={() => onTypingChange(false)}
-          style={[{ minHeight: lineHeight * 2, maxHeight: lineHeight * inputLines }, !empty && styles.besideClear]}
+          style={[
+            { minHeight: lineHeight * 2, maxHeight: lineHeight * inputLines },
+            !empty && styles.besideClear,
+          ]}
         />
         {!empty && <IconButton icon={X} label={words.clear} onPress={clearInput} style={styles.clear} />}
         <View style={styles.tools}>
           <Counter />
+          <SpeakSource language={language} />
           {empty && <Chip icon={ClipboardPaste} label={words.paste} onPress={pasteInput} />}
-          {ready && cramped && <IconButton icon={ArrowRight} variant="primary" label={words.translate} onPress={submit} />}
+          {ready && cramped && (
+            <IconButton icon={ArrowRight} variant="primary" label={words.translate} onPress={submit} />
+          )}
         </View>
       </Card>
       {ready && !cramped && <Button label={words.translate} onPress={submit} />}
@@ -77,6 +105,12 @@ const styles = StyleSheet.create({
   card: { paddingTop: 14, paddingBottom: spacing.gap, gap: spacing.small },
   besideClear: { marginRight: 30 },
   clear: { position: 'absolute', top: 5, right: 5 },
-  tools: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end', columnGap: spacing.small },
+  tools: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: spacing.small,
+  },
   counter: { flexGrow: 1 },
 });

@@ -20,7 +20,13 @@ function LanguageCard({ side, name }: { side: string; name: string }): ReactElem
       <AppText variant="small" color="quiet" maxFontSizeMultiplier={1.5}>
         {side}
       </AppText>
-      <AppText variant="strong" color="accent" numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={1.5}>
+      <AppText
+        variant="strong"
+        color="accent"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={1.5}
+      >
         {name}
       </AppText>
     </Touchable>
@@ -36,7 +42,12 @@ export function LanguageBar(): ReactElement {
     <View style={styles.bar}>
       <LanguageCard side={words.from} name={common.languages[source]} />
       <Motion to={{ rotate: source === 'en' ? '0deg' : '180deg' }}>
-        <IconButton icon={ArrowLeftRight} variant="tinted" label={common.swapLanguages} onPress={swapLanguages} />
+        <IconButton
+          icon={ArrowLeftRight}
+          variant="tinted"
+          label={common.swapLanguages}
+          onPress={swapLanguages}
+        />
       </Motion>
       <LanguageCard side={words.to} name={common.languages[target]} />
     </View>

@@ -3,8 +3,10 @@ import { type ReactElement, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { CopyButton } from '@/components/translation/CopyButton';
 import { ShowLarge } from '@/components/translation/ShowLarge';
+import { SpeakButtons } from '@/components/translation/SpeakButtons';
 import { StarButton } from '@/components/translation/StarButton';
 import { IconButton } from '@/components/ui/IconButton';
+import { spacing } from '@/constants/theme';
 import { commonWording } from '@/constants/wording/common';
 import { useTextStar } from '@/hooks/useTextStar';
 import { useWording } from '@/hooks/useWording';
@@ -23,7 +25,7 @@ export function ResultActions({ result, current }: ResultProps): ReactElement {
   };
   return (
     <View style={styles.actions}>
-      <View style={styles.group}></View>
+      <SpeakButtons text={result} disabled={!current} />
       <View style={styles.group}>
         <IconButton icon={Maximize2} label={words.showLarge} onPress={showLarge} {...look} />
         <CopyButton text={result.targetText} {...look} />
@@ -36,5 +38,5 @@ export function ResultActions({ result, current }: ResultProps): ReactElement {
 
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row', justifyContent: 'space-between' },
-  group: { flexDirection: 'row', gap: 9 },
+  group: { flexDirection: 'row', gap: spacing.small },
 });

@@ -5,6 +5,7 @@ import { Warnings } from '@/components/translation/Warnings';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { SpokenText } from '@/components/voice/SpokenText';
 import { opacity, radius, spacing } from '@/constants/theme';
 import { commonWording } from '@/constants/wording/common';
 import { translateWording } from '@/constants/wording/translate';
@@ -34,7 +35,9 @@ function Heading({ children }: PropsWithChildren): ReactElement {
       <AppText variant="captionStrong" color="quiet">
         {languages[language]}
       </AppText>
-      <View style={styles.progress}>{loading && <ActivityIndicator aria-label={words.translating} color={accent} />}</View>
+      <View style={styles.progress}>
+        {loading && <ActivityIndicator aria-label={words.translating} color={accent} />}
+      </View>
       {children}
     </View>
   );
@@ -60,14 +63,24 @@ export function ResultCard({ result, current }: ResultProps): ReactElement {
     <Card tone="peach" role="region" aria-label={words.translation} style={styles.card}>
       <Heading>
         {result.formalityMatters && (
-          <SegmentedControl label={words.formality} options={FORMALITIES} value={formality} disabled={!current} onChange={chooseFormality} />
+          <SegmentedControl
+            label={words.formality}
+            options={FORMALITIES}
+            value={formality}
+            disabled={!current}
+            onChange={chooseFormality}
+          />
         )}
       </Heading>
       <View style={[styles.text, !current && styles.dimmed]}>
         <View role="status" aria-busy={!current}>
-          <AppText variant="result" selectable language={result.targetLang} style={resultSize(result.targetText)}>
-            {result.targetText}
-          </AppText>
+          <SpokenText
+            text={result.targetText}
+            language={result.targetLang}
+            variant="result"
+            selectable
+            style={resultSize(result.targetText)}
+          />
         </View>
         <Warnings warnings={result.warnings} />
       </View>

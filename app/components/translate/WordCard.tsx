@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
 import { Card, Divider } from '@/components/ui/Card';
+import { SpeakButton } from '@/components/voice/SpeakButton';
 import { opacity, radius, sizes, spacing } from '@/constants/theme';
 import { dictionaryWording } from '@/constants/wording/dictionary';
 import { themedStyles } from '@/hooks/useTheme';
@@ -27,7 +28,9 @@ function Sense({ sense, source, current }: PartProps & { sense: WordSense }): Re
   const reader = useDevice((device) => device.language);
   const target = otherLanguage(source);
   const word = withArticle(sense.translation, sense.article);
-  const note = [sense.gender && words.genders[sense.gender], sense.label?.[reader]].filter(Boolean).join(' · ');
+  const note = [sense.gender && words.genders[sense.gender], sense.label?.[reader]]
+    .filter(Boolean)
+    .join(' · ');
   return (
     <View style={styles.sense}>
       <View style={styles.meaning}>
@@ -57,7 +60,13 @@ function Sense({ sense, source, current }: PartProps & { sense: WordSense }): Re
           </>
         )}
       </View>
-      {current && null}
+      <SpeakButton
+        text={word}
+        language={target}
+        label={words.speakWord(word)}
+        iconSize={20}
+        disabled={!current}
+      />
     </View>
   );
 }
@@ -112,7 +121,17 @@ const useStyles = themedStyles((colors) => ({
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6, rowGap: 2 },
   headword: { paddingVertical: 11, columnGap: 10 },
   falseFriend: { paddingBottom: spacing.gap },
-  sense: { minHeight: sizes.touch, flexDirection: 'row', alignItems: 'flex-start', marginRight: -spacing.small },
+  sense: {
+    minHeight: sizes.touch,
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    marginRight: -spacing.small,
+  },
   meaning: { flex: 1, paddingVertical: 11, gap: 1 },
-  region: { paddingHorizontal: spacing.small, paddingVertical: 2, borderRadius: radius.small, backgroundColor: colors.peach },
+  region: {
+    paddingHorizontal: spacing.small,
+    paddingVertical: 2,
+    borderRadius: radius.small,
+    backgroundColor: colors.peach,
+  },
 }));

@@ -7,11 +7,13 @@ import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
 import { Motion } from '@/components/ui/Motion';
 import { Overlay } from '@/components/ui/Overlay';
+import { SpokenText } from '@/components/voice/SpokenText';
 import { sizes, spacing } from '@/constants/theme';
 import { commonWording } from '@/constants/wording/common';
 import type { TranslatedText } from '@/domain/history';
 import { posterSize } from '@/domain/textSize';
 import { useWording } from '@/hooks/useWording';
+import { SpeakButtons } from './SpeakButtons';
 import { Warnings } from './Warnings';
 
 interface ShowLargeProps {
@@ -45,9 +47,13 @@ export function ShowLarge({ text, onClose, actions, children }: ShowLargeProps):
         </View>
         <Motion to={{ rotate: turned ? '180deg' : '0deg' }} style={styles.fill}>
           <ScrollView tabIndex={0} contentContainerStyle={styles.texts}>
-            <AppText variant="result" language={text.targetLang} maxFontSizeMultiplier={1} style={size}>
-              {text.targetText}
-            </AppText>
+            <SpokenText
+              text={text.targetText}
+              language={text.targetLang}
+              variant="result"
+              maxFontSizeMultiplier={1}
+              style={size}
+            />
             <Warnings warnings={text.warnings} language={text.targetLang} />
             <AppText variant="input" color="quiet" language={text.sourceLang}>
               {text.sourceText}
@@ -56,6 +62,7 @@ export function ShowLarge({ text, onClose, actions, children }: ShowLargeProps):
           </ScrollView>
         </Motion>
         <View style={styles.bar}>
+          <SpeakButtons text={text} />
           <View style={styles.fill} />
           {actions}
         </View>

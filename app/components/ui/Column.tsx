@@ -1,10 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { sizes } from '@/constants/theme';
+import { useDevice } from '@/stores/device';
+import { languageProps } from './AppText';
 
 /** Fills a phone, and is a centred column on a tablet or a desktop. */
 export function Column({ style, ...rest }: ViewProps): ReactElement {
-  return <View style={[styles.column, style]} {...rest} />;
+  const language = useDevice((device) => device.language);
+  return <View {...languageProps(language)} style={[styles.column, style]} {...rest} />;
 }
 
 const styles = StyleSheet.create({
