@@ -9,6 +9,8 @@ import { createPhotoTranslator } from './ocr/photo-translator';
 import { readerSettings } from './ocr/reader-settings';
 import { Readers } from './ocr/readers';
 import { backendPath } from './paths';
+import { loadDictionary } from './translation/dictionary';
+import { loadGlossary } from './translation/glossary';
 import { createTextTranslator } from './translation/text-translator';
 
 // ONNX Runtime would report its use to Microsoft. It reads the real environment, which only this thread can set.
@@ -23,7 +25,7 @@ function stopSignal(): Promise<unknown> {
 
 async function serve(settings: Settings): Promise<void> {
   log.info('Loading the models…');
-  const [engine, readers, { startServer }] = await Promise.all([
+  const starting = Promise.all([
     startModelEngine({
       folder: backendPath('models'),
       workers: settings.workers,
@@ -34,7 +36,10 @@ async function serve(settings: Settings): Promise<void> {
     // Imported here, so that its libraries load while the models do.
     import('./http/server'),
   ]);
-  const texts = createTextTranslator({ engine, cache: settings.cache });
+  const dictionary = loadDictionary(backendPath('data', 'dictionary'));
+  const glossary = loadGlossary(backendPath('data', 'glossary'));
+  const [engine, readers, { startServer }] = await starting;
+  const texts = createTextTranslator({ engine, dictionary, glossary, cache: settings.cache });
   const photos = createPhotoTranslator({ readers, texts, queueLimit: settings.maxWaitingPhotos });
   const webFolder = backendPath('..', 'app', 'dist');
   const server = await startServer({ engine, texts, photos, settings, webFolder, log });

@@ -1,15 +1,71 @@
-import { fold, type Language } from '@lorito/contract';
+import { fold, otherLanguage, type Language } from '@lorito/contract';
+import { cleanCharacters } from './clean/characters';
+import { protect } from './protect/literals';
+import { COMMON_WORDS, GIVEN_NAMES, WORDS_OF_EITHER } from './word-lists';
+import { anyOf, startsUpper, whole, wordsOf } from './words';
 
-const COMMON: Record<Language, Set<string>> = {
-  en: new Set('the and of to is are you for with it this that not please in on at your do'.split(' ')),
-  es: new Set('el la los las de del y en es que por para con un una su se al favor esta'.split(' ')),
+/** Whether a larger word list than our own has a word. */
+export type Knows = (word: string, language: Language) => boolean;
+
+const LANGUAGES: Language[] = ['en', 'es'];
+
+const TYPICAL_SPELLING: Record<Language, RegExp> = {
+  en: /th|sh|ck|gh|ph|w|oo|ou|ss|tt|ff|pp|mm|'[st]$|^s[ptclmn]|(?:ing|tion|ture|[^aeiou]y|[tkgpf])s?$|[^st]ed$/,
+  es: /[ñáéíóú]|^ll|(?:cion|dad|mente|iento|[ai]d[oa]|ando|iendo|ill[oa]|it[oa]|er[oa]|[ai]r?i[oa]|os[oa]|ndo|z[oa]|j[oa]|rse)s?$|ciones$/,
 };
 
-/** The language of a text, or undefined where its words could belong to either. */
-export function guessLanguage(text: string): Language | undefined {
-  const words = fold(text).match(/[a-z]+/g) ?? [];
-  const count = (language: Language): number => words.filter((word) => COMMON[language].has(word)).length;
-  const lead = count('es') - count('en');
-  if (lead === 0) return undefined;
-  return lead > 0 ? 'es' : 'en';
+/** Places that both languages call by these names. */
+const PLACE = new RegExp(
+  whole(
+    anyOf('Los_[AÁ]ngeles Las_Vegas El_Paso El_Salvador La_Paz Buenos_Aires Costa_Rica Puerto_Rico New_York'),
+  ),
+  'gi',
+);
+
+/** How many times the other language's evidence the winner needs. */
+const MARGIN = 2;
+/** Enough to be sure, however long the text. */
+const MAX_WORDS = 300;
+
+/** The language of a text, or undefined where it is mixed or its words could belong to either. */
+export function guessLanguage(text: string, knows?: Knows): Language | undefined {
+  return guessMaskedLanguage(protect(cleanCharacters(text)).masked, knows);
+}
+
+/** The same for text that is already cleaned and protected. */
+export function guessMaskedLanguage(masked: string, knows?: Knows): Language | undefined {
+  const evidence = { en: 0, es: /[¿¡]/.test(masked) ? 1 : 0 };
+  const words = wordsOf(masked.replace(PLACE, '')).slice(0, MAX_WORDS);
+  const capitalsMarkNames = !words.every(startsUpper);
+  words.forEach((word, index) => {
+    const folded = fold(word);
+    if (WORDS_OF_EITHER.has(folded) || GIVEN_NAMES.has(folded)) return;
+    if (word.length === 1 && words.length === 1) return;
+    const mayBeName = startsUpper(word) && word !== word.toUpperCase();
+    const weight = mayBeName && capitalsMarkNames && index > 0 ? 0.25 : 1;
+    const listed =
+      onlyLanguage((language) => COMMON_WORDS[language].has(folded)) ??
+      (knows && word.length > 2
+        ? onlyLanguage((language) => knows(word.toLowerCase(), language))
+        : undefined);
+    const spelt = listed ?? onlyLanguage((language) => TYPICAL_SPELLING[language].test(word.toLowerCase()));
+    if (listed) evidence[listed] += weight;
+    else if (spelt && word.length > 3) evidence[spelt] += mayBeName ? weight / 2 : weight;
+  });
+  return LANGUAGES.find(
+    (language) => evidence[language] >= Math.max(1, MARGIN * evidence[otherLanguage(language)]),
+  );
+}
+
+/** Stricter than a guess: most of the words are everyday words of this language, and none is of the other's alone. */
+export function isSurelyIn(language: Language, sentence: string): boolean {
+  const words = wordsOf(fold(sentence.replace(PLACE, ''))).filter((word) => !WORDS_OF_EITHER.has(word));
+  const owners = words.map((word) => onlyLanguage((owner) => COMMON_WORDS[owner].has(word)));
+  const own = owners.filter((owner) => owner === language).length;
+  return own >= 2 && own > words.length / 2 && !owners.includes(otherLanguage(language));
+}
+
+function onlyLanguage(holds: (language: Language) => boolean): Language | undefined {
+  const found = LANGUAGES.filter(holds);
+  return found.length === 1 ? found[0] : undefined;
 }

@@ -1,36 +1,83 @@
-import type { TranslateReply, TranslateRequest } from '@lorito/contract';
-import type { TranslationEngine } from '../engines/translation/engine';
+import type { TranslateReply, TranslateRequest, TranslationDetail, Warning } from '@lorito/contract';
+import { cleanCharacters } from './clean/characters';
+import { ambiguousDates } from './clean/dates';
+import type { Context, Resources } from './context';
+import { guessMaskedLanguage } from './language-guess';
+import { isPending, planText, type Finished, type Part } from './plan';
+import { protect, type Protected } from './protect/literals';
+import { translateAndRepair } from './repair';
+import { restore } from './restore';
+import { createSentenceCache, translateOnce } from './sentence-cache';
+import { hasWords } from './split/pieces';
 
 export interface TextTranslator {
   translate(request: TranslateRequest, signal?: AbortSignal): Promise<Required<TranslateReply>>;
 }
 
-export interface TextTranslatorOptions {
-  engine: TranslationEngine;
+export interface TextTranslatorOptions extends Resources {
   /** Whether to remember recent sentences for a few minutes. */
   cache: boolean;
 }
 
-const segmenter = new Intl.Segmenter('en', { granularity: 'sentence' });
-const hasWords = (text: string): boolean => /\p{L}/u.test(text);
+interface Draft extends Protected {
+  parts: Part[];
+}
 
-export function createTextTranslator({ engine }: TextTranslatorOptions): TextTranslator {
+/** Clean → protect → split → look up or decode → check and repair → restore. */
+export function createTextTranslator({ cache, ...resources }: TextTranslatorOptions): TextTranslator {
+  const recent = cache ? createSentenceCache() : undefined;
   return {
-    async translate({ texts, target, formality = 'formal', region }, signal) {
-      const layouts = texts.map((text) => Array.from(segmenter.segment(text), ({ segment }) => segment));
-      const style = target === 'es' ? { formality, region } : {};
-      const sentences = layouts.flat().filter(hasWords);
-      const answers = await engine.translate(
-        sentences.map((text) => ({ text: text.trim().normalize(), target, ...style })),
-        signal,
+    async translate({ texts, source, target, formality = 'formal', region = 'es-MX' }, signal) {
+      signal?.throwIfAborted();
+      const context = { ...resources, source, target, formality, region };
+      const drafts = texts.map((text) => draft(text, context));
+      const pending = drafts.flatMap(({ parts }) => parts.filter(isPending));
+      const attempts = await translateOnce(
+        pending.map(({ sentence }) => sentence),
+        recent,
+        (sentences) => translateAndRepair(resources.engine, sentences, signal),
       );
+
       let next = 0;
-      const translations = layouts.map((pieces) =>
-        pieces
-          .map((piece) => (hasWords(piece) ? piece.replace(piece.trim(), () => answers[next++].text) : piece))
-          .join(''),
+      const finished = drafts.map(({ parts }) =>
+        parts.map((part) => (isPending(part) ? restore(part, attempts[next++], context) : part)),
       );
-      return { translations, details: texts.map(() => ({})) };
+      return {
+        translations: drafts.map(({ unmask }, index) =>
+          unmask(finished[index].map(({ translation }) => translation).join('')),
+        ),
+        details: drafts.map((each, index) => detailOf(each, finished[index], context)),
+      };
     },
+  };
+}
+
+function draft(text: string, context: Context): Draft {
+  const { masked, unmask } = protect(cleanCharacters(text));
+  if (!hasWords(masked)) return { masked: '', unmask: () => text, parts: [] };
+  return { masked, unmask, parts: planText(masked, context) };
+}
+
+function detailOf(
+  { masked, unmask }: Draft,
+  parts: Finished[],
+  { dictionary, source, target }: Context,
+): TranslationDetail {
+  // English speakers differ on which comes first, so the month that we chose is worth a look.
+  const dates =
+    source === 'en' ? ambiguousDates(masked).map((excerpt): Warning => ({ kind: 'number', excerpt })) : [];
+  const found = [...parts.flatMap(({ warnings = [] }) => warnings), ...dates];
+  const warnings = [
+    ...new Map(
+      found.map(({ kind, excerpt }) => [kind + excerpt, { kind, excerpt: unmask(excerpt) }]),
+    ).values(),
+  ];
+  const entries = dictionary?.lookUp(masked, source) ?? [];
+  const inTarget = entries.length === 0 && guessMaskedLanguage(masked, dictionary?.knows) === target;
+  return {
+    ...(inTarget && { looksLike: target }),
+    ...(warnings.length > 0 && { warnings }),
+    ...(parts.some(({ formalityMatters }) => formalityMatters) && { formalityMatters: true }),
+    ...(entries.length > 0 && { entries }),
   };
 }

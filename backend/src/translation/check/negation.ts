@@ -1,0 +1,58 @@
+import { fold, type Language, type Warning } from '@lorito/contract';
+import { AGREEING, ANSWER_NO, IDLE, IMPLIED, NEGATOR, SAID_NEGATIVELY } from './negation-words';
+import { excerptFrom, type Reading } from './reading';
+
+const CLAUSE_BREAK = /[;:.!?]|\b(?:and|but|because|y|pero|porque|asi que|cuando)\b/;
+
+interface Negations {
+  language: Language;
+  /** Where each negation starts. */
+  places: number[];
+  /** Negators that may or may not be matched by one: those that agree with another, and idle ones. */
+  optional: number;
+  answersNo: boolean;
+  count(words: Record<Language, RegExp>): number;
+}
+
+/** Finds a "not" that was lost or added. */
+export function checkNegation(source: Reading, translation: Reading): Warning[] {
+  const [ours, theirs] = [negationsIn(source), negationsIn(translation)];
+  if (covers(ours, theirs) && covers(theirs, ours)) return [];
+  return [{ kind: 'negation', excerpt: excerptFrom(source, ours.places.at(-1) ?? 0) }];
+}
+
+/** Whether one sentence has something to show for each negation of the other. */
+function covers(one: Negations, other: Negations): boolean {
+  if (other.answersNo && !one.answersNo && one.places.length + one.optional === 0) return false;
+  const lacking = other.places.length - one.places.length;
+  if (lacking <= 0) return true;
+  const implied = IMPLIED.map((words) => Math.max(0, one.count(words) - other.count(words)));
+  const idioms =
+    one.language === 'en'
+      ? SAID_NEGATIVELY.map((words) => Math.min(one.count(words), other.count(words)))
+      : [];
+  const spare = Math.max(0, one.optional - other.count(IDLE)) + Number(one.answersNo && !other.answersNo);
+  return [...implied, ...idioms].reduce((sum, each) => sum + each, spare) >= lacking;
+}
+
+function negationsIn({ text, language }: Reading): Negations {
+  const blank = (phrase: string): string => ' '.repeat(phrase.length);
+  const folded = fold(text).replace(/sin embargo|no obstante|nonetheless|nevertheless/g, blank);
+  const count: Negations['count'] = (words) => folded.match(words[language])?.length ?? 0;
+  const meant = folded.replace(IDLE[language], blank);
+  const negating = meant.replace(ANSWER_NO[language], blank);
+  const negators = [...negating.matchAll(NEGATOR[language])];
+  const leading = negators.filter(
+    ({ 0: word, index }, at) =>
+      at === 0 || !AGREEING.test(word) || CLAUSE_BREAK.test(negating.slice(negators[at - 1].index, index)),
+  );
+  return {
+    language,
+    places: leading.map(({ index }) => index),
+    optional:
+      count(IDLE) +
+      negators.filter((negator) => /^(?:ni|nor)$/.test(negator[0]) && !leading.includes(negator)).length,
+    answersNo: negating !== meant,
+    count,
+  };
+}

@@ -1,0 +1,118 @@
+import { anyOf, trailing } from '../words';
+import { isCode, isPhoneNumber } from './codes';
+import { LITERAL, MASK, ORNAMENT } from './masks';
+import { EMOJI, OTHER_SCRIPT } from './scripts';
+
+export interface Protected {
+  masked: string;
+  /** Puts back what each mask in a text stands for. */
+  unmask(text: string): string;
+}
+
+interface Rule {
+  range: string;
+  /** A quick test that spares most texts the pattern. */
+  clue: RegExp;
+  pattern: RegExp;
+  /** The start of a match that is to be masked, if not all of it. */
+  take?(match: string): string;
+}
+
+const ENDINGS =
+  anyOf(`com org net edu gov gob info biz io app dev ai tv ly gl co uk us ca eu es mx ar cl pe ec uy cr gt
+  pdf docx? xlsx? pptx? txt csv jpe?g png gif zip mp[34] html?`);
+/** Shorter codes, such as "B12" or "14C", are words that the model knows how to place. */
+const MIN_MASKED_CODE = 5;
+
+const oneOf = (...patterns: string[]): RegExp => new RegExp(patterns.join('|'), 'gu');
+
+const RULES: Rule[] = [
+  { range: ORNAMENT, clue: /[\ue000-\uf8ff]/, pattern: /[\ue000-\uf8ff]+/g },
+  {
+    range: ORNAMENT,
+    clue: /[<&]/,
+    pattern: /<\/?[a-z][a-z\d]{0,9}(?: [a-z-]{1,20}=[^<>\n]{1,200})? ?\/?>|&#?\w{2,8};/g,
+  },
+  {
+    range: LITERAL,
+    clue: /[@#_\\/]|\.\w/,
+    pattern: oneOf(
+      String.raw`\b(?:[A-Za-z]{2,12}://|(?:www|WWW|Www)\.|mailto:)[^\s<>"]+`,
+      String.raw`(?<![\p{L}\w.+-])[\p{L}\w.+-]{1,64}@[\p{L}\d-]{1,63}(?:\.[\p{L}\d-]{1,63}){1,5}`,
+      String.raw`(?<![\p{L}\w.-])(?:[\p{L}\w-]{1,63}\.){1,5}(?:[a-z]{2,6}/[^\s<>"]+|(?:${ENDINGS}|COM|ORG|NET|MX)(?![\p{L}\w]))(?<![ap]\.m\..{0,6})`,
+      String.raw`(?<![\p{L}\w])(?:@[\p{L}_][\p{L}\w.]{0,63}|#\p{L}[\p{L}\w]{0,99})`,
+      String.raw`(?<!\S)(?:[A-Z]:\\|~?/[\w.-]{1,64}/)\S+`,
+      String.raw`(?<![\p{L}\w])[\p{L}\d]{1,40}(?:_[\p{L}\d]{1,40}){1,9}`,
+    ),
+    take: withoutSentenceMarks,
+  },
+  { range: LITERAL, clue: /[`{]/, pattern: /(?<!\w)`[^`\n]{1,200}`|\$?\{\{?[\w.]{1,40}\}\}?/g },
+  {
+    range: LITERAL,
+    clue: /[\u0100-\u20ab\u20ad-\uffff]/,
+    pattern: oneOf(
+      OTHER_SCRIPT,
+      // A word with a letter that the model lacks, such as "Łódź" or "CO₂".
+      String.raw`(?<!\p{Script=Latin})[A-Za-zÀ-ÿ]{0,30}(?:(?![A-ÿ])\p{Script=Latin}|(?<=\p{L})[₀-₉™])[\p{Script=Latin}₀-₉]*`,
+    ),
+  },
+  {
+    range: ORNAMENT,
+    clue: /[\u0100-\u20ab\u20ad-\uffff]/,
+    pattern: oneOf(String.raw`(?:(?![©®](?!\ufe0f))(?:${EMOJI})|[^\s -ÿ€–—\ue000-\uf8ff])+`),
+  },
+  {
+    range: ORNAMENT,
+    clue: /[:;<^]|[xX]D/,
+    pattern: /(?<!\S)(?:[:;]'?-?[()DPp/*]{1,3}|<3|[xX]D|\^_?\^)(?!\S)/g,
+  },
+  {
+    range: LITERAL,
+    clue: /\d/,
+    pattern: /(?<![\p{L}\d-])[A-Za-z\d]{1,64}(?:-[A-Za-z\d]{1,64}){0,9}(?![\p{L}\d])/gu,
+    take: (match) => (match.length >= MIN_MASKED_CODE && isCode(match) ? match : ''),
+  },
+  {
+    range: LITERAL,
+    clue: /\d\d/,
+    pattern:
+      /(?<![\w$€£]|\d[.,:/-])(?:\+\d{1,3}[ .-]?)?(?:\(\d{1,4}\)[ .-]?)?\d{1,24}(?:[ .-]\d{2,10}){0,7}(?![,:/]?\d)/g,
+    take: (match) => (isPhoneNumber(match) ? match : ''),
+  },
+  // No word of either language is this long.
+  { range: LITERAL, clue: /\S{36}/, pattern: /(?<!\p{L})\p{L}{36,}/gu },
+];
+
+/** Masks whatever must come through unchanged. What is left is Latin-1, €, dashes and white space. */
+export function protect(text: string): Protected {
+  const originals = new Map<string, string>();
+  const next = { [ORNAMENT]: ORNAMENT.charCodeAt(0), [LITERAL]: LITERAL.charCodeAt(0) } as Record<
+    string,
+    number
+  >;
+  const unmask = (masked: string): string => masked.replace(MASK, (mask) => originals.get(mask) ?? mask);
+  const masks = new Map<string, string>();
+
+  function maskOf(original: string, range: string): string {
+    const mask = masks.get(original) ?? String.fromCharCode(next[range]++);
+    masks.set(original, mask);
+    originals.set(mask, original);
+    return mask;
+  }
+
+  const masked = RULES.reduce((sofar, { range, clue, pattern, take }, index) => {
+    if (!clue.test(sofar)) return sofar;
+    return sofar.replace(pattern, (match) => {
+      const taken = take ? take(match) : match;
+      // What the first rule finds only looks like masks. What a later one finds may hold real ones.
+      return taken ? maskOf(index === 0 ? taken : unmask(taken), range) + match.slice(taken.length) : match;
+    });
+  }, text);
+  return { masked, unmask };
+}
+
+/** A link ends before the sentence's own punctuation, but keeps a bracket that it opened. */
+function withoutSentenceMarks(link: string): string {
+  const marks = trailing(link, link.includes('(') ? /[.,;:!?'\]»*]/ : /[.,;:!?'\]»*)]/);
+  return link.slice(0, link.length - marks.length);
+}

@@ -1,0 +1,91 @@
+import { fold, type Language } from '@lorito/contract';
+import { COMMON_WORDS, GIVEN_NAMES, PROPER_WORDS, WORD_NAMES } from '../word-lists';
+import { anyOf, LETTER, LOWER, startsLower, UPPER, whole, wordSet, wordsOf, type Span } from '../words';
+
+const NAME_WORD = `(?:O'|Ma?c)?[${UPPER}][${LOWER}]+`;
+const CAPITALISED_RUN = new RegExp(whole(`${NAME_WORD}(?:[ -]${NAME_WORD}){0,7}`), 'g');
+
+const TITLES = `mr mrs ms miss dr doctor prof professor nurse officer aunt uncle
+  sr sra srta dra doctora senor senora senorita don dona profesor profesora lic tio tia`;
+const RELATIVES = `friend son daughter brother sister wife husband cousin neighbou?r boss
+  amig[oa] hij[oa] herman[oa] espos[oa] prim[oa] vecin[oa] abuel[oa] jef[ea]`;
+const NAMING = `name_is name's surname_is me_llamo te_llamas nombre_es apellido_es me_apellido a_nombre_de`;
+
+const endingIn = (words: string): RegExp => new RegExp(`(?<![${LETTER}])${anyOf(words)}\\.? $`);
+const AFTER_INTRODUCTION = endingIn(`${TITLES} ${NAMING}`);
+const AFTER_PERSON = endingIn(`${RELATIVES} soy i'm i_am with con tell ask call`);
+/** Saints, monarchs and things named after people have a name in each language. */
+const AFTER_HONOUR = endingIn(
+  'saint st san santa santo king queen prince princess pope rey reina principe papa lake the el la los las del al',
+);
+/** What follows a person, and would not follow the word that they are named after. */
+const BEFORE_PERSONAL_VERB: Record<Language, RegExp> = {
+  en: /^(?:'s |, | (?:(?:is|was) (?:my|our|his|her|your|here|\w+ing)|and i|said|says|told|asked|called|lives|works|wants|needs|likes|loves|knows|went|gave|bought|has|will|can|doesn't|didn't)\b)/,
+  es: /^(?:, | (?:es|era|esta|y yo|dijo|dice|llamo|vive|trabaja|quiere|necesita|tiene|viene|llega|llego|va|fue|no|me|te|se|nos)\b)/,
+};
+const MONTHS_AND_DAYS = wordSet('april may june julio domingo summer autumn');
+const OPENING_VERBS = wordSet('will may mark grant chase rob sue bill dan dale sean leo tomas');
+const NO_SURNAME =
+  wordSet(`${TITLES} street st avenue road square airport station hospital university school college museum
+  park bridge center centre hotel institute foundation stadium international national memorial day island islands
+  roja santo solar`);
+
+/** Where a sentence names people. It errs towards finding none, since a name that is found is never translated. */
+export function findNames(sentence: string, language: Language): Span[] {
+  const names: Span[] = [];
+  for (const { 0: run, index } of sentence.matchAll(CAPITALISED_RUN)) {
+    const words = fold(run).split(/[ -]/);
+    let start = index;
+    for (const [place, word] of words.entries()) {
+      const name = [word, ...surnames(words.slice(place + 1), language)];
+      const span = { start, end: start + name.join(' ').length };
+      if (isName(name, span, sentence, language)) {
+        names.push(span);
+        break;
+      }
+      start += word.length + 1;
+    }
+  }
+  return names;
+}
+
+/** Whether a name is due at this place, as after "Mrs." or "me llamo". */
+export function followsIntroduction(sentence: string, start: number): boolean {
+  return AFTER_INTRODUCTION.test(textBefore(sentence, start));
+}
+
+function textBefore(sentence: string, start: number): string {
+  return fold(sentence.slice(Math.max(0, start - 20), start));
+}
+
+function surnames(words: string[], language: Language): string[] {
+  const end = words.findIndex((word) => NO_SURNAME.has(word) || PROPER_WORDS[language].has(word));
+  return end < 0 ? words : words.slice(0, end);
+}
+
+function isName(words: string[], { start, end }: Span, sentence: string, language: Language): boolean {
+  const [first, second] = words;
+  const before = textBefore(sentence, start);
+  if (NO_SURNAME.has(first) || AFTER_HONOUR.test(before)) return false;
+  if (GIVEN_NAMES.has(first)) return true;
+  if (AFTER_INTRODUCTION.test(before)) {
+    return before.endsWith('. ') || !isHeading(sentence) || !COMMON_WORDS[language].has(first);
+  }
+  if (!WORD_NAMES.has(first) || isHeading(sentence)) return false;
+  if (AFTER_PERSON.test(before)) return true;
+
+  const acts = BEFORE_PERSONAL_VERB[language].test(fold(sentence.slice(end, end + 24)));
+  if (MONTHS_AND_DAYS.has(first)) return acts && second !== undefined;
+  if (/[a-z,] $/.test(before)) return true;
+  // "Will Smith is my friend", but "Will Anna come?" and "Dolores de cabeza".
+  return second === undefined || OPENING_VERBS.has(first)
+    ? acts && !GIVEN_NAMES.has(second) && !(first === 'dale' && language === 'es')
+    : true;
+}
+
+/** In a heading every long word has a capital, so capitals tell nothing. */
+export function isHeading(sentence: string): boolean {
+  return !wordsOf(sentence).some(
+    (word) => startsLower(word) && !/^(?:of|and|the|with|de|del|la|con|y|al?|en|in)$/.test(word),
+  );
+}

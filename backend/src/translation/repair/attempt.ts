@@ -1,0 +1,43 @@
+import type { Warning } from '@lorito/contract';
+import type { Candidate } from '../../engines/translation/engine';
+import { findFaults } from '../check';
+import type { Reading } from '../check/reading';
+import { mendNumbers, mendPlaceholders } from './mend';
+
+/** A translation of one sentence, and what the check finds wrong with it. */
+export interface Attempt {
+  text: string;
+  faults: Warning[];
+}
+
+const HARM: Record<Warning['kind'], number> = {
+  untranslated: 8,
+  dose: 5,
+  negation: 4,
+  price: 3,
+  number: 3,
+  unit: 3,
+  repeated: 2,
+  incomplete: 2,
+};
+const OF_QUANTITY: Warning['kind'][] = ['dose', 'price', 'number', 'unit'];
+
+export function harmOf({ faults }: Attempt): number {
+  return faults.reduce((sum, { kind }) => sum + HARM[kind], 0);
+}
+
+/** The least harmful, and of those the first, which the model thought likeliest. */
+export function bestOf(attempts: Attempt[]): Attempt {
+  return attempts.reduce((best, attempt) => (harmOf(attempt) < harmOf(best) ? attempt : best));
+}
+
+/** Checks what the model wrote, and mends it where that helps. */
+export function judge(source: Reading, { text: written, finished }: Candidate): Attempt {
+  const check = (text: string): Attempt => ({ text, faults: findFaults(source, { text, finished }) });
+  const plain = check(mendPlaceholders(source.text, written));
+  if (plain.faults.length === 0) return plain;
+  const text = mendNumbers(source, plain.text);
+  const mended = text === plain.text ? plain : check(text);
+  // The source's number beside another unit would be worse than what the model wrote.
+  return mended.faults.some(({ kind }) => OF_QUANTITY.includes(kind)) ? plain : bestOf([plain, mended]);
+}

@@ -1,0 +1,61 @@
+import { fold, otherLanguage, type Language, type SpanishRegion } from '@lorito/contract';
+import { SCALES } from '../numbers/number-words';
+import { NUMERAL, readNumeral, writeNumeral } from '../numbers/numerals';
+import { unitOf } from '../numbers/units';
+
+/** Scales print kilos and litres to three places, so "1.250 kg" may be little more than one. */
+const WEIGHED = /^\d[.,]\d(?!00)\d\d ?(?:kg|l)\b/i;
+
+/** Writes each number that a translation took from its source with the marks that its reader expects. */
+export function localiseNumbers(
+  source: string,
+  translation: string,
+  target: Language,
+  region?: SpanishRegion,
+): string {
+  const wanted = Array.from(source.matchAll(NUMERAL), ({ 0: written, index }) => ({
+    written,
+    local: localForm(
+      written,
+      source.slice(Math.max(0, index - 2), index),
+      source.slice(index, index + 40),
+      target,
+      region,
+    ),
+  }));
+  if (wanted.length === 0) return translation;
+  const byShape = new Map(wanted.map(({ written, local }) => [shapeOf(written), local]));
+  const byDigits = new Map(
+    wanted.filter(({ written }) => isWhole(written)).map(({ written, local }) => [digitsOf(written), local]),
+  );
+  return translation.replace(
+    NUMERAL,
+    (numeral) =>
+      byShape.get(shapeOf(numeral)) ??
+      (isWhole(numeral) ? byDigits.get(digitsOf(numeral)) : undefined) ??
+      numeral,
+  );
+}
+
+const shapeOf = (numeral: string): string => numeral.replace(/\D/g, '.');
+const digitsOf = (numeral: string): string => numeral.replace(/\D/g, '');
+const isWhole = (numeral: string): boolean => readNumeral(numeral, 'es').decimals === '';
+
+function localForm(
+  written: string,
+  before: string,
+  onward: string,
+  target: Language,
+  region?: SpanishRegion,
+): string {
+  const source = otherLanguage(target);
+  if (source === 'es' && WEIGHED.test(onward)) return written;
+  // In English "2 500 mg tablets" are two tablets.
+  if (source === 'en' && written.includes(' ')) return written;
+  const next = /^ ?([a-zµ]+|\S)/.exec(fold(onward.slice(written.length)))?.[1] ?? '';
+  const isAmount =
+    /[$€£]/.test(before) || next === '°' || unitOf(next, source) !== undefined || SCALES[source].has(next);
+  // With no unit, "10.30" and "2.1" may be a time and a section, and every reader understands the point.
+  if (!isAmount && /^\d+\.\d\d?$/.test(written)) return written;
+  return writeNumeral(readNumeral(written, source), target, region);
+}

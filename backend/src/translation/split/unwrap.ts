@@ -1,0 +1,100 @@
+import { fold } from '@lorito/contract';
+import { LITERAL, ORNAMENT } from '../protect/masks';
+import { COMMON_WORDS, PROPER_WORDS } from '../word-lists';
+import { LETTER, startsLower, startsUpper, wordSet, wordsOf } from '../words';
+import { CELL_GAP, LINE_BREAK, LIST_MARK } from './lines';
+import { hasWords } from './pieces';
+import { priceAtEnd } from './prices';
+
+interface Line {
+  /** With its indent and list mark. */
+  raw: string;
+  text: string;
+  lineBreak: string;
+}
+
+/** No sentence and no item of a list ends with one of these. */
+const DANGLING = wordSet(`the a an of and or but my your our their than because if
+  el la los las un una de del al y o pero que con sin para por en su sus mi mis cada`);
+const CLOSED = new RegExp(`[.!?:;${ORNAMENT}]["')»]?$`);
+const SENTENCE_END = new RegExp(`[${LETTER}\\d${LITERAL})"][.!?]["')»]?(?: |$)`);
+const BROKEN_WORD = new RegExp(`[${LETTER}]{2}-$`);
+/** Lines this long are prose even without a closing full stop. */
+const PROSE_WIDTH = 45;
+
+/** Joins the lines of a sentence that was wrapped to fit a page. The lines of a list, a menu or a sign stay apart. */
+export function unwrap(text: string): string {
+  if (!LINE_BREAK.test(text)) return text;
+  return runsOf(linesOf(text)).map(joinRun).join('');
+}
+
+function linesOf(text: string): Line[] {
+  const parts = text.split(LINE_BREAK);
+  return parts.flatMap((raw, index) =>
+    index % 2 ? [] : { raw, text: raw.replace(LIST_MARK, '').trim(), lineBreak: parts[index + 1] ?? '' },
+  );
+}
+
+/** Groups lines that nothing in the layout or the punctuation keeps apart. */
+function runsOf(lines: Line[]): Line[][] {
+  const runs: Line[][] = [];
+  lines.forEach((line, index) => {
+    if (index > 0 && mayRunOn(lines[index - 1], line)) runs[runs.length - 1].push(line);
+    else runs.push([line]);
+  });
+  return runs;
+}
+
+function mayRunOn(line: Line, next: Line): boolean {
+  return (
+    [line, next].every(({ text }) => hasWords(text) && !CELL_GAP.test(text)) &&
+    !CLOSED.test(line.text) &&
+    !LIST_MARK.test(next.raw) &&
+    !priceAtEnd(line.text)
+  );
+}
+
+function joinRun(run: Line[]): string {
+  const width = Math.max(...run.map(({ text }) => text.length));
+  const opens = startsUpper(run[0].text);
+  const closes = SENTENCE_END.test(run[run.length - 1].text);
+
+  function runsOn({ text }: Line, { text: next }: Line): boolean {
+    if (BROKEN_WORD.test(text)) return true;
+    const words = text.split(' ');
+    const last = words[words.length - 1];
+    if (words.length < 2) return false;
+    if (DANGLING.has(last.toLowerCase()) && !/^[A-Z]$/.test(last)) return true;
+    // A wrapped line is one that had little room for the next word.
+    const full = text.length + next.split(' ')[0].length >= 0.6 * width;
+    if (!startsLower(next))
+      return full && closes && text.length >= PROSE_WIDTH / 2 && !opensSentence(next, text);
+    if (text.endsWith(',')) return words.length > 3 || (closes && full);
+    return (opens && closes) || (full && (closes ? words.length > 2 : opens && text.length >= PROSE_WIDTH));
+  }
+
+  let joined = false;
+  return run
+    .map((line, index) => {
+      const raw = joined ? line.raw.trimStart() : line.raw;
+      joined = index + 1 < run.length && runsOn(line, run[index + 1]);
+      return joined ? withJoint(raw.trimEnd(), run[index + 1].text) : raw + line.lineBreak;
+    })
+    .join('');
+}
+
+/** A capital opens a sentence unless the word always has one, or everything does. */
+function opensSentence(line: string, previous: string): boolean {
+  if (!startsUpper(line) || (line + previous).toUpperCase() === line + previous) return false;
+  const first = fold(wordsOf(line)[0]);
+  const everyday = !PROPER_WORDS.en.has(first) && (COMMON_WORDS.en.has(first) || COMMON_WORDS.es.has(first));
+  return everyday || previous.length < PROSE_WIDTH;
+}
+
+/** "medi-" and "cine" lose their hyphen, and "well-" and "done" keep it. */
+function withJoint(line: string, next: string): string {
+  if (!BROKEN_WORD.test(line)) return `${line} `;
+  const halves = [wordsOf(line).at(-1) ?? '', wordsOf(next)[0]].map(fold);
+  const isWord = (word: string): boolean => word.length > 2 && COMMON_WORDS.en.has(word);
+  return halves.every(isWord) && !isWord(halves.join('')) ? line : line.slice(0, -1);
+}
