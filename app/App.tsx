@@ -14,6 +14,7 @@ import { createDatabase } from '@/services/storage/database';
 import { createHistoryRepository } from '@/services/storage/history';
 import { openConnection } from '@/services/storage/openConnection';
 import { createTrash } from '@/services/storage/trash';
+import { createRecogniser } from '@/services/voice/createRecogniser';
 import { deviceSynthesiser } from '@/services/voice/synthesiser';
 import { startApp } from '@/stores/startup';
 
@@ -30,6 +31,7 @@ provideServices({
   preferences: AsyncStorage,
   newId: randomUUID,
 
+  recogniser: createRecogniser(),
   synthesiser: deviceSynthesiser,
 
   clipboard: deviceClipboard,

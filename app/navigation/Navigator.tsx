@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { ListeningOverlay } from '@/components/voice/ListeningOverlay';
 import { CameraScreen } from '@/screens/camera/CameraScreen';
 import { ConversationScreen } from '@/screens/conversation/ConversationScreen';
 import { HistoryScreen } from '@/screens/history/HistoryScreen';
@@ -15,16 +16,18 @@ const Stack = createNativeStackNavigator<StackParams>();
 
 function Tabs(): ReactElement {
   return (
-    <Tab.Navigator
-      backBehavior="history"
-      tabBar={(props) => <TabBar {...props} />}
-      screenOptions={{ headerShown: false }}
-    >
-      <Tab.Screen name="Translate" component={TranslateScreen} />
-      <Tab.Screen name="Camera" component={CameraScreen} />
-      <Tab.Screen name="Conversation" component={ConversationScreen} />
-      <Tab.Screen name="History" component={HistoryScreen} />
-    </Tab.Navigator>
+    <ListeningOverlay>
+      <Tab.Navigator
+        backBehavior="history"
+        tabBar={(props) => <TabBar {...props} />}
+        screenOptions={{ headerShown: false }}
+      >
+        <Tab.Screen name="Translate" component={TranslateScreen} />
+        <Tab.Screen name="Camera" component={CameraScreen} />
+        <Tab.Screen name="Conversation" component={ConversationScreen} />
+        <Tab.Screen name="History" component={HistoryScreen} />
+      </Tab.Navigator>
+    </ListeningOverlay>
   );
 }
 

@@ -8,6 +8,7 @@ import type { Thumbnails } from './files/thumbnails';
 import type { ConversationRepository } from './storage/conversations';
 import type { HistoryRepository } from './storage/history';
 import type { Trash } from './storage/trash';
+import type { Recogniser } from './voice/recogniser';
 import type { Synthesiser } from './voice/synthesiser';
 
 /** Everything outside the app's own memory. App.tsx provides the real ones. */
@@ -21,6 +22,7 @@ export interface Services {
   preferences: Pick<AsyncStorageStatic, 'getItem' | 'setItem' | 'removeItem'>;
   newId: () => string;
 
+  recogniser: Recogniser;
   synthesiser: Synthesiser;
 
   clipboard: Clipboard;

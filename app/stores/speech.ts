@@ -27,11 +27,12 @@ interface SpeechState {
   reading: Reading | null;
   /** The word being said, where the engine tells. */
   word: Span | null;
+  inForeground: boolean;
 }
 
-const SILENT: SpeechState = { reading: null, word: null };
+const SILENT = { reading: null, word: null };
 
-export const useSpeech = create<SpeechState>(() => SILENT);
+export const useSpeech = create<SpeechState>(() => ({ ...SILENT, inForeground: true }));
 
 export function isReading({ reading }: SpeechState, text: string, language: Language): boolean {
   return reading?.text === text && reading.language === language;
@@ -80,9 +81,10 @@ async function read(reading: Reading): Promise<void> {
   }
 }
 
-/** Reads a text aloud in place of any other, and resolves when it falls silent. Says nothing into an open mic. */
+/** Reads a text aloud in place of any other, and resolves when it falls silent. */
 export async function speak(text: string, language: Language, { slow = false } = {}): Promise<void> {
-  if (useAnnouncements.getState().muted) return;
+  // Nothing is said into an open mic, or from a pocket when a reply comes late.
+  if (useAnnouncements.getState().muted || !useSpeech.getState().inForeground) return;
   stopSpeaking();
   const reading = { text, language, slow, controller: new AbortController() };
   useSpeech.setState({ reading });
@@ -93,7 +95,11 @@ export async function speak(text: string, language: Language, { slow = false } =
 /** Asking for the voices also starts Android's engine, so the first reading need not wait for it. */
 export function prepareSpeech(): void {
   void loadVoices();
-  services().system.onForegroundChange((inForeground) => (inForeground ? void loadVoices() : stopSpeaking()));
+  services().system.onForegroundChange((inForeground) => {
+    useSpeech.setState({ inForeground });
+    if (inForeground) void loadVoices();
+    else stopSpeaking();
+  });
 }
 
 dataWiped.listen(stopSpeaking);

@@ -1,5 +1,6 @@
 import { create } from 'zustand';
 import { watchDevice } from './device';
+import { watchMicrophone } from './microphone';
 import { loadSettings } from './settings';
 import { prepareSpeech } from './speech';
 
@@ -9,6 +10,7 @@ export const useStartup = create(() => ({ ready: false }));
 export async function startApp(): Promise<void> {
   watchDevice();
   prepareSpeech();
+  watchMicrophone();
   await loadSettings();
   useStartup.setState({ ready: true });
 }

@@ -1,11 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Parrot } from '@/components/parrot/Parrot';
 import type { ParrotPose } from '@/components/parrot/poses';
 import { spacing } from '@/constants/theme';
+import { useShortScreen } from '@/hooks/useShortScreen';
 import { AppText } from './AppText';
-
-const SHORT_SCREEN = 700;
 
 interface EmptyStateProps {
   pose: ParrotPose;
@@ -17,7 +16,7 @@ interface EmptyStateProps {
 
 /** The parrot with a few words, for an empty, failed or refused state. */
 export function EmptyState({ pose, title, hint, children }: EmptyStateProps): ReactElement {
-  const short = useWindowDimensions().height < SHORT_SCREEN;
+  const short = useShortScreen();
   return (
     <View style={styles.state}>
       <Parrot pose={pose} size={short ? 84 : 136} />

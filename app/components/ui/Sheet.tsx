@@ -28,24 +28,35 @@ export function SheetSurface({ style, children, ...rest }: ViewProps): ReactElem
   );
 }
 
-interface SheetProps extends OverlayProps {
+interface SheetHeadingProps extends Pick<OverlayProps, 'title' | 'onClose'> {
+  closeLabel?: string;
+}
+
+export function SheetHeading({ title, closeLabel, onClose }: SheetHeadingProps): ReactElement {
+  const styles = useStyles();
+  const words = useWording(commonWording);
+  return (
+    <View style={styles.heading}>
+      <AppText role="heading" variant="strong" color="accent" style={styles.title}>
+        {title}
+      </AppText>
+      <IconButton icon={X} label={closeLabel ?? words.close} onPress={() => onClose()} />
+    </View>
+  );
+}
+
+interface SheetProps extends OverlayProps, SheetHeadingProps {
   /** Stays in view under the content, which scrolls. */
   footer?: ReactNode;
 }
 
-export function Sheet({ children, footer, ...overlay }: SheetProps): ReactElement {
+export function Sheet({ children, footer, closeLabel, ...overlay }: SheetProps): ReactElement {
   const styles = useStyles();
-  const words = useWording(commonWording);
   const paddingTop = useSafeAreaInsets().top + spacing.large;
   return (
     <Overlay {...overlay} style={[styles.place, { paddingTop }]}>
       <SheetSurface>
-        <View style={styles.heading}>
-          <AppText role="heading" variant="strong" color="accent" style={styles.title}>
-            {overlay.title}
-          </AppText>
-          <IconButton icon={X} label={words.close} onPress={() => overlay.onClose()} />
-        </View>
+        <SheetHeading title={overlay.title} closeLabel={closeLabel} onClose={overlay.onClose} />
         <ScrollView
           keyboardShouldPersistTaps="handled"
           style={styles.scroller}

@@ -7,6 +7,7 @@ import { createTrash } from '@/services/storage/trash';
 import { startApp } from '@/stores/startup';
 import { FakeClipboard, FakeNetwork, FakePreferences, FakeSystem } from './device';
 import { FakeThumbnails } from './files';
+import { FakeRecogniser } from './recogniser';
 import { MemoryConnection } from './sqlite';
 import { FakeSynthesiser } from './synthesiser';
 import { FakeTranslator } from './translator';
@@ -25,6 +26,7 @@ async function createFakes() {
     preferences: new FakePreferences(),
     newId: randomUUID,
 
+    recogniser: new FakeRecogniser(),
     synthesiser: new FakeSynthesiser(),
 
     clipboard: new FakeClipboard(),
