@@ -24,8 +24,8 @@ const QUESTION_WORDING: Record<Language, RegExp> = {
   es: /(qué|cómo|dónde|cuándo|cuánt|cuál|quién).* /,
 };
 
-export function answerKeys({ formal, informal }: Phrase): string[] {
-  return formal === informal ? [keyOf(formal)] : [keyOf(formal), keyOf(informal)];
+export function answerKeys({ formal, informal, key }: Phrase): string[] {
+  return formal === informal ? [key] : [key, keyOf(informal)];
 }
 
 export function findAnswer(index: PhraseIndex, text: string, options: AnswerOptions): Answer | undefined {

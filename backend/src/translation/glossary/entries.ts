@@ -1,14 +1,17 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import type { Formality, Language, SpanishRegion } from '@lorito/contract';
+import { keyOf } from './spelling';
 
 /** One way to say an entry. Its two wordings differ only where Spanish addresses the reader. */
 export interface Phrase extends Record<Formality, string> {
   language: Language;
+  /** Of the formal wording. */
+  key: string;
   /** The entry's other side. */
   translations: Phrase[];
   spain: boolean;
-  /** The words to look for in a sentence, `~` marks included. Absent where a hint could misfire. */
+  /** The key to look for in a sentence, `~` marks included. Absent where a hint could misfire. */
   pattern: string | undefined;
   /** With a capital it may be a name, as "Ginger" is, and so gets no hint. */
   alsoName: boolean;
@@ -63,15 +66,20 @@ function parsePhrase(marked: string, language: Language, translations: Phrase[])
   const alsoName = marked[Number(spain)] === '*';
   const hinted = alsoName || marked[Number(spain)] === '+';
   const pattern = marked.slice(Number(spain) + Number(hinted));
-  const text = pattern.replaceAll('~', '');
+  const inflected = pattern.includes('~');
+  const text = inflected ? pattern.replaceAll('~', '') : pattern;
   const addresses = text.includes('[');
+  const formal = addresses ? text.replace(USTED_OR_TU, '$1') : text;
+  const key = keyOf(formal);
+  const patternKey = inflected ? keyOf(pattern) : key;
   return {
-    formal: addresses ? text.replace(USTED_OR_TU, '$1') : text,
+    formal,
     informal: addresses ? text.replace(USTED_OR_TU, '$2') : text,
     language,
+    key,
     translations,
     spain,
-    pattern: hinted ? pattern : undefined,
+    pattern: hinted ? patternKey : undefined,
     alsoName,
   };
 }

@@ -39,7 +39,7 @@ const EXPLANATION = / \(.*\)$/;
 /** A term is filed under its anchor, in every form that the anchor may take. */
 export function hintKeys({ pattern, language }: Phrase): Iterable<string> {
   if (pattern === undefined) return [];
-  const anchor = anchorOf(keyOf(pattern).split(' '));
+  const anchor = anchorOf(pattern.split(' '));
   return inflectionsOf(anchor, language) ?? [anchor];
 }
 
@@ -83,7 +83,7 @@ function findMatches(index: PhraseIndex, sentence: string, source: Language): Ma
 }
 
 function spanAnchoredAt(place: number, words: Word[], { pattern = '', language }: Phrase): Span | undefined {
-  const keys = keyOf(pattern).split(' ');
+  const keys = pattern.split(' ');
   const first = place - keys.indexOf(anchorOf(keys));
   const last = first + keys.length - 1;
   if (first < 0 || last >= words.length) return undefined;
