@@ -40,7 +40,7 @@ async function serve(settings: Settings): Promise<void> {
   const glossary = loadGlossary(backendPath('data', 'glossary'));
   const [engine, readers, { startServer }] = await starting;
   const texts = createTextTranslator({ engine, dictionary, glossary, cache: settings.cache });
-  const photos = createPhotoTranslator({ readers, texts, queueLimit: settings.maxWaitingPhotos });
+  const photos = createPhotoTranslator({ readers, texts, dictionary, queueLimit: settings.maxWaitingPhotos });
   const webFolder = backendPath('..', 'app', 'dist');
   const server = await startServer({ engine, texts, photos, settings, webFolder, log });
   const stopping = stopSignal();

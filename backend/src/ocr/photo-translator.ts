@@ -1,8 +1,9 @@
 import { pairFrom, type EngineHealth, type PhotoFields, type PhotoReply } from '@lorito/contract';
 import { mapBox } from '../engines/ocr/geometry';
 import { Refusal } from '../refusal';
-import { guessLanguage } from '../translation/language-guess';
+import type { Dictionary } from '../translation/dictionary';
 import type { TextTranslator } from '../translation/text-translator';
+import { compose } from './compose';
 import { inspectPhoto } from './decode';
 import type { Readers } from './readers';
 
@@ -17,24 +18,31 @@ export interface PhotoTranslator {
 export interface PhotoTranslatorParts {
   readers: Pick<Readers, 'name' | 'ready' | 'read' | 'close'>;
   texts: TextTranslator;
+  dictionary: Dictionary;
   /** More photos than this at once are refused. */
   queueLimit: number;
 }
 
-export function createPhotoTranslator({ readers, texts, queueLimit }: PhotoTranslatorParts): PhotoTranslator {
+export function createPhotoTranslator({
+  readers,
+  texts,
+  dictionary,
+  queueLimit,
+}: PhotoTranslatorParts): PhotoTranslator {
   let waiting = 0;
 
   async function translate(image: Buffer, fields: PhotoFields, signal?: AbortSignal): Promise<PhotoReply> {
     const size = await inspectPhoto(image);
     const page = await readers.read(image, signal);
-    const originals = page.blocks.map(({ lines }) => lines.join(' '));
-    const pair = pairFrom(guessLanguage(originals.join('\n')) ?? fields.source);
-    if (!originals.length) return { blocks: [], ...pair };
-    const { translations, details } = await texts.translate({ ...fields, ...pair, texts: originals }, signal);
+    const { blocks: found, source } = compose(page.lines, fields.source, dictionary);
+    const pair = pairFrom(source);
+    // The half of a bilingual sign that the user can already read stays as it is.
+    const foreign = found.map(({ text, language }) => (language === pair.target ? '' : text));
+    const { translations, details } = await texts.translate({ ...fields, ...pair, texts: foreign }, signal);
     const scale = size.width / page.width;
-    const blocks = page.blocks.map(({ box, look }, index) => ({
-      text: originals[index],
-      translated: translations[index],
+    const blocks = found.map(({ text, box, look }, index) => ({
+      text,
+      translated: translations[index] || text,
       index,
       box: mapBox(box, ([x, y]) => [Math.round(x * scale), Math.round(y * scale)]),
       look,

@@ -1,14 +1,75 @@
-import type { Box } from '@lorito/contract';
-import { between } from '../engines/ocr/geometry';
-import { clamp, median } from '../engines/ocr/numbers';
-import type { Picture } from '../engines/ocr/reader';
+import { cropRibbon } from '../engines/ocr/crop';
+import { median, quantile, sum } from '../engines/ocr/numbers';
+import type { Picture, TextLine } from '../engines/ocr/reader';
+import { thicknessOf } from '../engines/ocr/ribbon';
 
 export type Colour = [red: number, green: number, blue: number];
 
-function colourAt({ pixels, width, height }: Picture, box: Box, along: number, down: number): Colour {
-  const [x, y] = between(between(box[0], box[1], along), between(box[3], box[2], along), down);
-  const at = 3 * (clamp(Math.round(y), 0, height - 1) * width + clamp(Math.round(x), 0, width - 1));
-  return [pixels[at], pixels[at + 1], pixels[at + 2]];
+/** A line, with how it is printed. Measured on the picture, so that it means the same for both readers. */
+export interface PrintedLine extends TextLine {
+  paper: Colour;
+  ink: Colour;
+  /** The font size, in pixels. */
+  size: number;
+  /** The width of its upright strokes, in pixels. */
+  stroke: number;
+}
+
+const HEIGHT = 32;
+/** As shares of the font size, in most typefaces. */
+const X_HEIGHT = 0.52;
+const CAPITAL_HEIGHT = 0.72;
+
+export function measurePrint(picture: Picture, line: TextLine): PrintedLine {
+  const { pixels, width } = cropRibbon(picture, line.ribbon, HEIGHT);
+  const colourAt = (i: number): Colour => [pixels[3 * i], pixels[3 * i + 1], pixels[3 * i + 2]];
+  const rows = (...ys: number[]): number[] =>
+    ys.flatMap((y) => Array.from({ length: width }, (_, x) => y * width + x));
+
+  const paper = typicalColour(rows(1, HEIGHT - 2).map(colourAt));
+  const contrasts = new Uint16Array(width * HEIGHT);
+  for (let i = 0; i < pixels.length; i++) contrasts[Math.floor(i / 3)] += Math.abs(pixels[i] - paper[i % 3]);
+  const middle = rows(13, 16, 19);
+  const strongest = quantile(
+    middle.map((i) => contrasts[i]),
+    0.88,
+  );
+  const ink = typicalColour(middle.filter((i) => contrasts[i] >= strongest).map(colourAt));
+
+  const scale = thicknessOf(line.ribbon) / HEIGHT;
+  return {
+    ...line,
+    paper,
+    ink,
+    size: (scale * bodyHeight(contrasts, width)) / (isMostlyLowerCase(line.text) ? X_HEIGHT : CAPITAL_HEIGHT),
+    stroke: scale * strokeWidth(middle.map((i) => contrasts[i] > 0.55 * strongest)),
+  };
+}
+
+function isMostlyLowerCase(text: string): boolean {
+  return text.replace(/\P{Ll}/gu, '').length > text.replace(/[^\p{Lu}\p{N}]/gu, '').length;
+}
+
+/** How many rows most of the letters cross. It counts edges, which a shadow does not add to. */
+function bodyHeight(contrasts: Uint16Array, width: number): number {
+  const edges = Array.from({ length: HEIGHT }, (_, y) => {
+    let total = 0;
+    for (let i = y * width + 2; i < (y + 1) * width; i++) total += Math.abs(contrasts[i] - contrasts[i - 2]);
+    return total;
+  });
+  const threshold = 0.45 * Math.min(...edges) + 0.55 * quantile(edges, 0.85);
+  return Math.max(HEIGHT / 5, edges.filter((total) => total > threshold).length);
+}
+
+/** The longest runs of ink lie along a letter's bars, and are left out. */
+function strokeWidth(isInk: boolean[]): number {
+  const runs: number[] = [];
+  isInk.forEach((inked, i) => {
+    if (inked && isInk[i - 1]) runs[runs.length - 1]++;
+    else if (inked) runs.push(1);
+  });
+  const across = runs.sort((a, b) => a - b).slice(0, Math.ceil(0.75 * runs.length));
+  return sum(across) / across.length || 1;
 }
 
 export function typicalColour(colours: Colour[]): Colour {
@@ -17,13 +78,4 @@ export function typicalColour(colours: Colour[]): Colour {
 
 export function toHex(colour: Colour): string {
   return `#${Buffer.from(colour).toString('hex')}`;
-}
-
-export function measurePrint(picture: Picture, box: Box): { paper: Colour; ink: Colour } {
-  const row = (down: number): Colour[] =>
-    Array.from({ length: 100 }, (_, i) => colourAt(picture, box, i / 100, down));
-  const paper = typicalColour([0, 1].flatMap(row));
-  const contrast = (colour: Colour): number => Math.hypot(...colour.map((value, i) => value - paper[i]));
-  const inside = [0.4, 0.5, 0.6].flatMap(row).sort((a, b) => contrast(b) - contrast(a));
-  return { paper, ink: typicalColour(inside.slice(0, 40)) };
 }

@@ -43,9 +43,8 @@ async function startReader(
     log,
   });
   try {
-    const { blocks } = await readWith({ name, pool }, await readFile(SAMPLE.file));
-    if (blocks.flatMap(({ lines }) => lines).join(' ') !== SAMPLE.text)
-      throw new Error(`${name} misread its sample`);
+    const { lines } = await readWith({ name, pool }, await readFile(SAMPLE.file));
+    if (!lines.some(({ text }) => text === SAMPLE.text)) throw new Error(`${name} misread its sample`);
     return { name, pool };
   } catch (error) {
     await pool.close();

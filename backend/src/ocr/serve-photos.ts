@@ -1,31 +1,24 @@
-import type { Box, OcrBlock } from '@lorito/contract';
-import type { Picture, Reader } from '../engines/ocr/reader';
+import { getPriority, setPriority } from 'node:os';
+import type { Picture, Reader, ReaderSetup } from '../engines/ocr/reader';
 import { serveJobs } from '../engines/workers/serve-jobs';
-import { measurePrint, toHex } from './print';
-
-export interface PrintedBlock {
-  lines: string[];
-  box: Box;
-  look: NonNullable<OcrBlock['look']>;
-}
+import { measurePrint, type PrintedLine } from './print';
 
 export interface Page {
+  /** Of the picture that the lines were found in. */
   width: number;
-  blocks: PrintedBlock[];
+  lines: PrintedLine[];
 }
 
-/** The body of a reader's worker: pictures in, blocks in reading order out. */
-export function servePhotos<Setup>(loadReader: (setup: Setup) => Promise<Reader>): Promise<void> {
-  return serveJobs<Setup, Picture, Page>(async (setup) => {
+/** The body of a reader's worker. */
+export function servePhotos(loadReader: (setup: ReaderSetup) => Promise<Reader>): Promise<void> {
+  // Typed sentences go first. Only on Linux is a priority the thread's own, and not the whole process's.
+  if (process.platform === 'linux') setPriority(Math.min(19, getPriority() + 3));
+
+  return serveJobs<ReaderSetup, Picture, Page>(async (setup) => {
     const read = await loadReader(setup);
-    return async (picture, cancelled) => ({
-      width: picture.width,
-      blocks: (await read(picture, cancelled))
-        .filter(({ text, confidence }) => confidence > 0.6 && /[\p{L}\p{N}]{2}/u.test(text))
-        .map(({ text, box }) => {
-          const { paper, ink } = measurePrint(picture, box);
-          return { lines: [text], box, look: { paper: toHex(paper), ink: toHex(ink), lines: 1 } };
-        }),
-    });
+    return async (picture, cancelled) => {
+      const lines = await read(picture, cancelled);
+      return { width: picture.width, lines: lines.map((line) => measurePrint(picture, line)) };
+    };
   });
 }

@@ -1,4 +1,4 @@
-import type { Box } from '@lorito/contract';
+import type { Ribbon } from './ribbon';
 
 /** Red, green and blue bytes, row by row. */
 export interface Picture {
@@ -7,11 +7,14 @@ export interface Picture {
   height: number;
 }
 
-export interface TextLine {
+export interface Reading {
   text: string;
-  box: Box;
-  /** From 0 to 1. */
+  /** From 0 to 1, on one scale for both readers: under 0.5 is mostly wrong, over 0.9 nearly always right. */
   confidence: number;
+}
+
+export interface TextLine extends Reading {
+  ribbon: Ribbon;
 }
 
 /** Finds a picture's lines of text, at any angle and in no particular order. */

@@ -1,0 +1,129 @@
+import { cropRibbon } from '../crop';
+import type { Rect } from '../geometry';
+import { clamp, quantile } from '../numbers';
+import { blankPlane, brightestNearby, brightnessOf, darkestNearby, inverted, type Plane } from '../plane';
+import type { Picture } from '../reader';
+import { aspectOf, covers, partOf, spineAt, type Ribbon } from '../ribbon';
+
+const HEIGHT = 48;
+/** All in the strip's pixels. */
+const LOOK_BEYOND = 3 * HEIGHT;
+const WIDEST_SPACE = 0.85 * HEIGHT;
+const NARROWEST_SPACE = 0.17 * HEIGHT;
+const END_MARGIN = HEIGHT / 3;
+const FRAME_SLANT = 6;
+const BORDER = 8;
+
+export interface Strip {
+  /** Black on white from end to end, which is what Tesseract reads best. */
+  plane: Plane;
+  ribbon: Ribbon;
+}
+
+/**
+ * Cuts a line out of the picture. The line finder misses letters that touch a rule or fade, so each end is moved
+ * out to where the print really stops, or to a line that is already `taken`.
+ */
+export function cutStrip(picture: Picture, found: Ribbon, taken: Ribbon[]): Strip {
+  const beyond = LOOK_BEYOND / HEIGHT / aspectOf(found);
+  const ribbon = partOf(found, -beyond, 1 + beyond);
+  const crop = brightnessOf(cropRibbon(picture, ribbon, HEIGHT));
+  const { plane, paper, contrast } = evenOut(isLightOnDark(crop) ? inverted(crop) : crop);
+
+  const inset = Math.min(LOOK_BEYOND + END_MARGIN, (plane.width >> 1) - 4);
+  const [from, to] = ([-1, 1] as const).map((step) => {
+    const start = step < 0 ? inset : plane.width - inset;
+    return findEnd(plane, start, step, (x) => {
+      const isOffPaper = Math.abs(paper[x] - paper[start]) > contrast / 2;
+      const point = spineAt(ribbon, x / plane.width);
+      return (
+        isOffPaper || isFrame(plane, x, step) || (x % 4 === 0 && taken.some((other) => covers(other, point)))
+      );
+    });
+  });
+  eraseRules(plane);
+  return { plane: bordered(plane, from, to), ribbon: partOf(ribbon, from / plane.width, to / plane.width) };
+}
+
+function hasInk({ values, width }: Plane, { left, top, right, bottom }: Rect): boolean {
+  for (let y = top; y < bottom; y++) {
+    for (let x = left; x < right; x++) if (values[y * width + x] < 150) return true;
+  }
+  return false;
+}
+
+/** Whether a stroke taller than any letter starts at `x`. A frame is seldom quite square to the line. */
+function isFrame(plane: Plane, x: number, step: number): boolean {
+  const left = step > 0 ? x : x - FRAME_SLANT + 1;
+  let blankRows = 0;
+  for (let top = 0; top < HEIGHT && blankRows < 6; top++) {
+    if (!hasInk(plane, { left, right: left + FRAME_SLANT, top, bottom: top + 1 })) blankRows++;
+  }
+  return blankRows < 6;
+}
+
+function findEnd(plane: Plane, start: number, step: 1 | -1, isBarred: (x: number) => boolean): number {
+  let [lastInk, reach] = [0, 0];
+  let firstSpace: number | undefined;
+  for (let x = start; reach - lastInk < WIDEST_SPACE && !isBarred(x); reach++, x += step) {
+    // Words that run on out of sight are another candidate's, and must not be cut in two.
+    if (x <= 0 || x >= plane.width - 1) return start + step * (firstSpace ?? reach);
+    if (!hasInk(plane, { left: x, right: x + 1, top: HEIGHT / 3, bottom: 0.55 * HEIGHT })) continue;
+    if (reach - lastInk > NARROWEST_SPACE) firstSpace ??= reach - 4;
+    lastInk = reach;
+  }
+  return start + step * Math.min(reach, lastInk + END_MARGIN);
+}
+
+function isLightOnDark({ values, width }: Plane): boolean {
+  const shade = (...rows: number[]): number => {
+    let total = 0;
+    for (const y of rows)
+      for (let x = LOOK_BEYOND; x < width - LOOK_BEYOND; x++) total += values[y * width + x];
+    return total;
+  };
+  return shade(19, 22, 25, 28) > shade(2, 4, HEIGHT - 5, HEIGHT - 3);
+}
+
+function evenOut({ values, width }: Plane): { plane: Plane; paper: Uint8Array; contrast: number } {
+  const [lights, darks] = [blankPlane(width, 1), blankPlane(width, 1)];
+  const column = new Uint8Array(HEIGHT / 2);
+  for (let x = 0; x < width; x++) {
+    let darkest = 255;
+    for (let y = HEIGHT / 4; y < 0.75 * HEIGHT; y++) darkest = Math.min(darkest, values[y * width + x]);
+    for (let y = 0; y < column.length; y++) column[y] = values[2 * y * width + x];
+    darks.values[x] = darkest;
+    lights.values[x] = column.sort()[0.75 * column.length];
+  }
+  const paper = darkestNearby(brightestNearby(lights, HEIGHT / 2), HEIGHT / 2).values;
+  const ink = darkestNearby(darks, HEIGHT).values;
+  const contrasts = paper.map((shade, x) => Math.max(0, shade - ink[x]));
+  const contrast = Math.max(20, quantile(contrasts.subarray(LOOK_BEYOND, -LOOK_BEYOND), 0.7));
+  const plane = blankPlane(width, HEIGHT);
+  for (let i = 0; i < values.length; i++) {
+    // Without the floor, a stretch of bare paper would have its grain blown up into marks.
+    const darkness = (paper[i % width] - values[i]) / Math.max(contrast / 2, contrasts[i % width]);
+    plane.values[i] = 255 * clamp(1.1 - 1.2 * darkness, 0, 1);
+  }
+  return { plane, paper, contrast };
+}
+
+/** Underlines and a table's rules: no letter has a level stroke this long. */
+function eraseRules({ values, width }: Plane): void {
+  for (let y = 0; y < HEIGHT; y++) {
+    if (y > 0.15 * HEIGHT && y < 0.74 * HEIGHT) continue;
+    for (let x = 0, from = 0; x <= width; x++) {
+      if (x < width && values[y * width + x] < 170) continue;
+      if (x - from > 1.2 * HEIGHT) values.fill(255, y * width + from, y * width + x);
+      from = x + 1;
+    }
+  }
+}
+
+function bordered({ values, width }: Plane, from: number, to: number): Plane {
+  const plane = blankPlane(to - from + 2 * BORDER, HEIGHT);
+  plane.values.fill(255);
+  for (let y = 0; y < HEIGHT; y++)
+    plane.values.set(values.subarray(y * width + from, y * width + to), y * plane.width + BORDER);
+  return plane;
+}

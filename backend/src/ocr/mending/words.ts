@@ -1,0 +1,55 @@
+import { capitalise, startsUpper } from '../../translation/words';
+
+/** The proper spellings of a word that may have lost its accents, in lower case. None for an unknown word. */
+export type Spellings = (word: string) => string[];
+
+/** Only slips whose result is no real word, so that a word which the dictionary lacks is never "mended". */
+const LOOK_ALIKES: [RegExp, string][] = [
+  [/(?<=g)(ii|ú|ù|i)(?=[eiéí])/gi, 'ü'],
+  [/(?<=\p{Ll})[I1]|^1(?=\p{Ll}{4})/gu, 'l'],
+  [/(?<=\p{Lu})[l1](?=\p{Lu})|^[l1](?=\p{Lu}{4})/gu, 'I'],
+  [/0/g, 'o'],
+  [/(?<=\p{L})5(?=\p{L})/gu, 's'],
+  [/[àâäã]/gi, 'á'],
+  [/[èêë]/gi, 'é'],
+  [/[ìîï]/gi, 'í'],
+  [/[òôöõ]/gi, 'ó'],
+  [/[ùû]/gi, 'ú'],
+];
+
+/** Where tightly set capitals lose a space. Prefixes such as DE and EN are left out, since they begin many words. */
+const RUN_TOGETHER = [
+  /^(NO)(\p{Lu}{3,}(?:[AEI]R|ING))$/u,
+  /^(DO)(NOT)$/,
+  /^(EN|DE|POR|CON)(EL|LA|LOS|LAS)$/,
+  /^(EL|LOS|LAS|POR|THE)(\p{Lu}{5,})$/u,
+  /^(\p{Lu}{6,})(DE|DEL|MÁS|THE|ONLY)$/u,
+];
+
+export function mendWords(text: string, spellings: Spellings): string {
+  return text.replace(/(?<![@/.\p{L}\d])[\p{L}\d]+(?![@\p{L}\d]|\.\p{L})/gu, (word) =>
+    word.replace(/\d/g, '').length < 3 ? word : mendWord(word, spellings),
+  );
+}
+
+function mendWord(word: string, spellings: Spellings): string {
+  const known = spellings(word);
+  if (known.length)
+    return known.length === 1 && known[0] !== word.toLowerCase() ? inCaseOf(word, known[0]) : word;
+
+  for (const [slip, letter] of LOOK_ALIKES) {
+    const guess = word.replace(slip, letter);
+    const [spelling] = guess === word ? [] : spellings(guess);
+    if (spelling) return inCaseOf(word, spelling);
+  }
+  for (const pattern of RUN_TOGETHER) {
+    const parts = pattern.exec(word)?.slice(1);
+    if (parts?.every((part) => spellings(part).length)) return parts.join(' ');
+  }
+  return word;
+}
+
+function inCaseOf(read: string, spelling: string): string {
+  if (read.replace(/\P{Lu}/gu, '').length > read.length / 2) return spelling.toUpperCase();
+  return startsUpper(read) ? capitalise(spelling) : spelling;
+}

@@ -1,0 +1,4 @@
+import { loadPaddleReader } from '../engines/ocr/paddle/paddle-reader';
+import { servePhotos } from './serve-photos';
+
+await servePhotos(loadPaddleReader);
