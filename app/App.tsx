@@ -8,6 +8,7 @@ import { deviceClipboard } from '@/services/device/clipboard';
 import { deviceHaptics } from '@/services/device/haptics';
 import { deviceNetwork } from '@/services/device/network';
 import { deviceSystem } from '@/services/device/system';
+import { deviceWakeLock } from '@/services/device/wakeLock';
 import { createThumbnails } from '@/services/files/deviceThumbnails';
 import { createConversationRepository } from '@/services/storage/conversations';
 import { createDatabase } from '@/services/storage/database';
@@ -38,6 +39,7 @@ provideServices({
   haptics: deviceHaptics,
   network: deviceNetwork,
   system: deviceSystem,
+  wakeLock: deviceWakeLock,
 });
 void startApp();
 

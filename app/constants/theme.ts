@@ -27,6 +27,8 @@ const light = {
   enInk: '#135A9C',
   esSurface: '#E8F5E9',
   esInk: '#1B6B45',
+  /** A speech bubble on either language's surface. */
+  bubble: '#FFFFFF',
   danger: '#C4164D',
   dangerSurface: '#FDE8EE',
   caution: '#6B4700',
@@ -57,6 +59,7 @@ const dark: Colors = {
   enInk: '#9CCBF7',
   esSurface: '#172E24',
   esInk: '#8FDDB4',
+  bubble: 'rgba(255, 255, 255, 0.08)',
   danger: '#FF8FAE',
   dangerSurface: '#3D1B26',
   caution: '#FFD98A',

@@ -4,6 +4,7 @@ import type { Clipboard } from './device/clipboard';
 import type { Haptics } from './device/haptics';
 import type { Network } from './device/network';
 import type { System } from './device/system';
+import type { WakeLock } from './device/wakeLock';
 import type { Thumbnails } from './files/thumbnails';
 import type { ConversationRepository } from './storage/conversations';
 import type { HistoryRepository } from './storage/history';
@@ -29,6 +30,7 @@ export interface Services {
   haptics: Haptics;
   network: Network;
   system: System;
+  wakeLock: WakeLock;
 }
 
 let provided: Services | undefined;

@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import { endAbandonedConversations } from './conversationVisit';
 import { watchDevice } from './device';
 import { watchMicrophone } from './microphone';
 import { loadSettings } from './settings';
@@ -13,4 +14,5 @@ export async function startApp(): Promise<void> {
   watchMicrophone();
   await loadSettings();
   useStartup.setState({ ready: true });
+  endAbandonedConversations();
 }

@@ -4,7 +4,6 @@ import { failureWording } from '@/constants/wording/failures';
 import { translateWording } from '@/constants/wording/translate';
 import type { FailureCode } from '@/domain/failures';
 import type { Translation } from '@/domain/history';
-import { limitText } from '@/domain/textEdit';
 import { services } from '@/services';
 import { announce } from './announcements';
 import { useDevice, wordsOf } from './device';
@@ -13,6 +12,7 @@ import { requestTranslation, type TranslationResult } from './requests';
 import { changeSettings, useSettings } from './settings';
 import { dataWiped } from './signals';
 import { speak } from './speech';
+import { withinLimit } from './textLimit';
 import { showToast } from './toast';
 
 const TYPING_PAUSE_MS = 600;
@@ -58,12 +58,6 @@ function sourceLanguage(): Language {
 function setSourceLanguage(inputLang: Language): void {
   setState({ inputLang });
   if (inputLang !== sourceLanguage()) changeSettings({ lastPair: pairFrom(inputLang) });
-}
-
-function withinLimit(text: string, before?: string): string {
-  const kept = limitText(text, before);
-  if (kept !== text) showToast(wordsOf(translateWording).cut);
-  return kept;
 }
 
 function showResult(result: TranslationResult): void {

@@ -3,6 +3,7 @@ import { createSignal } from '@/domain/signal';
 import type { Clipboard } from '@/services/device/clipboard';
 import type { Network } from '@/services/device/network';
 import type { System } from '@/services/device/system';
+import type { WakeLock } from '@/services/device/wakeLock';
 
 export class FakeClipboard implements Clipboard {
   text = '';
@@ -41,4 +42,13 @@ export class FakePreferences {
   getItem = async (key: string) => this.values.get(key) ?? null;
   setItem = async (key: string, value: string) => void this.values.set(key, value);
   removeItem = async (key: string) => void this.values.delete(key);
+}
+
+export class FakeWakeLock implements WakeLock {
+  holds = 0;
+
+  hold() {
+    this.holds += 1;
+    return () => void (this.holds -= 1);
+  }
 }

@@ -5,7 +5,7 @@ import { createDatabase } from '@/services/storage/database';
 import { createHistoryRepository } from '@/services/storage/history';
 import { createTrash } from '@/services/storage/trash';
 import { startApp } from '@/stores/startup';
-import { FakeClipboard, FakeNetwork, FakePreferences, FakeSystem } from './device';
+import { FakeClipboard, FakeNetwork, FakePreferences, FakeSystem, FakeWakeLock } from './device';
 import { FakeThumbnails } from './files';
 import { FakeRecogniser } from './recogniser';
 import { MemoryConnection } from './sqlite';
@@ -33,6 +33,7 @@ async function createFakes() {
     haptics: { tap: jest.fn() },
     network: new FakeNetwork(),
     system: new FakeSystem(),
+    wakeLock: new FakeWakeLock(),
   };
 }
 
