@@ -56,6 +56,10 @@ export class Direction {
     return this.index.readingsOf(keyOf(word)).length > 0;
   }
 
+  spellings(word: string): string[] {
+    return [...new Set(this.index.readingsOf(keyOf(word)).map(({ spelling }) => spelling))];
+  }
+
   private entriesFor(typed: string): DictionaryEntry[] {
     return this.index
       .readingsOf(typed)

@@ -15,7 +15,7 @@ function sensesOf({ word, meaning }: Use, language: Language, labelled: boolean)
       translation: translation.text,
       gender: translation.gender,
       article: translation.article,
-      label: labelled ? meaning.label : undefined,
+      label: labelled || meaning.labelWarns ? meaning.label : undefined,
       // Whichever way one translates, what matters most is where the Spanish word has this meaning.
       regions: words.es.regions ?? translation.regions,
       example: fitted[shown],

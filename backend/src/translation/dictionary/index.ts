@@ -16,6 +16,8 @@ export interface Dictionary {
   answer(text: string, language: Language, region: SpanishRegion): string | undefined;
   /** Whether this is a headword or a form of one, in any case, with or without its accents. */
   knows(word: string, language: Language): boolean;
+  /** The lower-case words that this could be, likeliest first: itself, or itself with its accents put back. */
+  spellings(word: string, language: Language): string[];
 }
 
 export function loadDictionary(folder: string): Dictionary {
@@ -33,5 +35,6 @@ export function loadDictionary(folder: string): Dictionary {
     lookUp: (text, language) => from[language].lookUp(text),
     answer: (text, language, region) => from[language].answer(text, region),
     knows: (word, language) => from[language].knows(word),
+    spellings: (word, language) => from[language].spellings(word),
   };
 }

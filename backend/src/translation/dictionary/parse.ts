@@ -6,6 +6,7 @@ import type { InBothLanguages, Meaning, Word } from './types';
 
 const GENDERS: Record<string, Pick<Word, 'gender' | 'article'>> = {
   m: { gender: 'masculine', article: 'el' },
+  'm+f': { gender: 'masculine', article: 'el' },
   f: { gender: 'feminine', article: 'la' },
   'f/el': { gender: 'feminine', article: 'el' },
   mf: { gender: 'either', article: 'el/la' },
@@ -34,30 +35,26 @@ function contentLines(file: string): string[] {
   return file.split(/\r?\n/).filter((line) => line !== '' && !line.startsWith('#'));
 }
 
+function parseWord(written: string): Word[] {
+  const parts = WORD.exec(written)!;
+  const gender = GENDERS[parts[3]];
+  const word: Word = {
+    text: parts[1],
+    rank: Number(parts[2] ?? 1),
+    gender: gender?.gender,
+    article: gender?.article,
+    regions: parts[4]?.split(' @').map((code) => REGIONS[code]),
+  };
+  if (parts[3] !== 'm+f') return [word];
+  const feminine = feminineOf(word.text);
+  return [
+    { ...word, otherGender: feminine },
+    { ...word, ...GENDERS.f, text: feminine, otherGender: word.text },
+  ];
+}
+
 function parseWords(field: string): Word[] {
-  const words: Word[] = [];
-  for (const written of field.split(', ')) {
-    const [, text, place, gender, codes] = WORD.exec(written)!;
-    const rank = place ? Number(place) : 1;
-    const regions = codes?.split(' @').map((code) => REGIONS[code]);
-    const add = (spelling: string, mark: string, otherGender?: string) => {
-      const noun = GENDERS[mark];
-      words.push({
-        text: spelling,
-        rank,
-        regions,
-        gender: noun?.gender,
-        article: noun?.article,
-        otherGender,
-      });
-    };
-    if (gender === 'm+f') {
-      const feminine = feminineOf(text);
-      add(text, 'm', feminine);
-      add(feminine, 'f', text);
-    } else add(text, gender);
-  }
-  return words;
+  return field.includes(',') ? field.split(', ').flatMap(parseWord) : parseWord(field);
 }
 
 function parsePair(field: string, separator: string): InBothLanguages {
@@ -75,7 +72,8 @@ function parseMeaning(line: string, partOfSpeech: PartOfSpeech | undefined): Mea
   return {
     partOfSpeech,
     words: { en: parseWords(fields[0]), es: parseWords(fields[1]) },
-    label: hasLabel ? parsePair(fields[2], ' / ') : undefined,
+    label: hasLabel ? parsePair(fields[2].replace(/^!/, ''), ' / ') : undefined,
+    labelWarns: fields[2].startsWith('!'),
     examples: examples.map((example) => parsePair(example, ' = ')),
   };
 }

@@ -15,6 +15,8 @@ export interface Meaning {
   partOfSpeech: PartOfSpeech;
   words: Record<Language, Word[]>;
   label?: InBothLanguages;
+  /** A label such as "vulgar" is shown even where there is no other meaning to tell this one from. */
+  labelWarns: boolean;
   examples: InBothLanguages[];
 }
 
