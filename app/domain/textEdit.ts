@@ -1,5 +1,5 @@
 import { countCharacters, fold, LIMITS } from '@lorito/contract';
-import { splitGraphemes } from 'unicode-segmenter/grapheme';
+import { graphemeSegments, splitGraphemes } from 'unicode-segmenter/grapheme';
 
 /** How much of the start and of the end an edit left as it was. */
 function untouchedEnds(before: string, after: string): { start: number; end: number } {
@@ -33,23 +33,19 @@ function wholeCharactersWithin(text: string, room: number): string {
   return kept;
 }
 
-/** The part of `before` that comes after what was inserted into it. Empty when the edit was no insertion. */
-function textAfterInsertion(before: string, after: string): string {
-  const { start, end } = untouchedEnds(before, after);
-  if (start + end < before.length) return '';
-  // Two different characters can begin alike, so step back to where one begins.
-  const head = wholeCharactersWithin(
-    before,
-    countCharacters(before.slice(0, start).replace(/[\uD800-\uDBFF]$/, '')),
-  );
-  const tail = before.slice(head.length);
-  return after.endsWith(tail) ? tail : '';
+/** What already stood after the place where `before` was edited, in whole characters. */
+function textAfterEdit(before: string, after: string): string {
+  const editEnd = before.length - untouchedEnds(before, after).end;
+  for (const { index } of graphemeSegments(before)) {
+    if (index >= editEnd) return before.slice(index);
+  }
+  return '';
 }
 
 /** Holds edited text to the limit. It is the new text that is cut, never what was there, and never mid-character. */
 export function limitText(after: string, before: string = ''): string {
   if (countCharacters(after) <= LIMITS.textCharacters) return after;
-  const tail = textAfterInsertion(before, after);
+  const tail = textAfterEdit(before, after);
   const rest = after.slice(0, after.length - tail.length);
   return wholeCharactersWithin(rest, LIMITS.textCharacters - countCharacters(tail)) + tail;
 }
