@@ -36,8 +36,8 @@ function wholeCharactersWithin(text: string, room: number): string {
 /** What already stood after the place where `before` was edited, in whole characters. */
 function textAfterEdit(before: string, after: string): string {
   const editEnd = before.length - untouchedEnds(before, after).end;
-  for (const { index } of graphemeSegments(before)) {
-    if (index >= editEnd) return before.slice(index);
+  for (const { index, segment } of graphemeSegments(before)) {
+    if (index + segment.length > editEnd && after.endsWith(before.slice(index))) return before.slice(index);
   }
   return '';
 }
@@ -45,7 +45,7 @@ function textAfterEdit(before: string, after: string): string {
 /** Holds edited text to the limit. It is the new text that is cut, never what was there, and never mid-character. */
 export function limitText(after: string, before: string = ''): string {
   if (countCharacters(after) <= LIMITS.textCharacters) return after;
-  const tail = textAfterEdit(before, after);
+  const tail = isRelated(before, after) ? textAfterEdit(before, after) : '';
   const rest = after.slice(0, after.length - tail.length);
   return wholeCharactersWithin(rest, LIMITS.textCharacters - countCharacters(tail)) + tail;
 }

@@ -10,14 +10,25 @@ import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
 import { TextField, type TextFieldProps } from '@/components/ui/TextField';
+import { MicButton } from '@/components/voice/MicButton';
 import { SpeakButton } from '@/components/voice/SpeakButton';
-import { spacing, typography } from '@/constants/theme';
+import { sizes, spacing, typography } from '@/constants/theme';
 import { translateWording } from '@/constants/wording/translate';
 import { useTypingRoom } from '@/hooks/useTypingRoom';
 import { useWording } from '@/hooks/useWording';
 import { useDevice } from '@/stores/device';
 import { useSettings } from '@/stores/settings';
-import { clearInput, editInput, hasWords, pasteInput, submitInput, useTranslate } from '@/stores/translate';
+import {
+  clearInput,
+  editInput,
+  hasWords,
+  pasteInput,
+  submitInput,
+  translateSpoken,
+  useTranslate,
+} from '@/stores/translate';
+
+const MIC_SIZE = 52;
 
 // Only these small parts follow the text itself, so a keystroke redraws nothing else.
 
@@ -91,6 +102,12 @@ export function InputCard({ onTypingChange }: { onTypingChange: (typing: boolean
           <Counter />
           <SpeakSource language={language} />
           {empty && <Chip icon={ClipboardPaste} label={words.paste} onPress={pasteInput} />}
+          <MicButton
+            language={language}
+            variant={empty ? 'primary' : 'tinted'}
+            size={cramped ? sizes.touch : MIC_SIZE}
+            onTranscript={translateSpoken}
+          />
           {ready && cramped && (
             <IconButton icon={ArrowRight} variant="primary" label={words.translate} onPress={submit} />
           )}

@@ -4,7 +4,8 @@ import { isRelated, limitText } from '@/domain/textEdit';
 
 const SEEDED = { seed: 7, numRuns: 60 };
 const CHARACTERS = ['a', 'ñ', ' ', 'e\u0301', '🦜', '🦚', '👍🏽', '👩‍👩‍👧', '🇲🇽', '🇪🇸', '1️⃣'];
-const characters = (minLength: number) => fc.array(fc.constantFrom(...CHARACTERS), { minLength, maxLength: 60 });
+const characters = (minLength: number) =>
+  fc.array(fc.constantFrom(...CHARACTERS), { minLength, maxLength: 60 });
 
 test('a cut keeps as many whole characters as fit', () => {
   fc.assert(
@@ -39,6 +40,10 @@ test('pasting over a selection keeps what followed the selection', () => {
   const limited = limitText(`Dear Ana, ${'x'.repeat(6_000)} See you soon.`, 'Dear Ana, TEXT See you soon.');
   expect(limited).toHaveLength(5_000);
   expect(limited).toMatch(/^Dear Ana, x+ See you soon\.$/);
+});
+
+test('pasting over everything keeps nothing of the old text', () => {
+  expect(limitText(`${'x'.repeat(6_000)}.`, 'Hello.')).toBe('x'.repeat(5_000));
 });
 
 test('typing into a full text changes nothing', () => {

@@ -14,8 +14,17 @@ describe('the HTTP translator', () => {
 
     expect(reply.translations).toEqual(['uno', 'dos']);
     const [address, request] = fetch.mock.lastCall;
-    expect([address, request.method, request.signal]).toEqual(['https://backend.test/translate', 'POST', signal]);
-    expect(JSON.parse(request.body)).toEqual({ source: 'en', target: 'es', texts: ['one', 'two'], region: 'es-ES' });
+    expect([address, request.method, request.signal]).toEqual([
+      'https://backend.test/translate',
+      'POST',
+      signal,
+    ]);
+    expect(JSON.parse(request.body)).toEqual({
+      source: 'en',
+      target: 'es',
+      texts: ['one', 'two'],
+      region: 'es-ES',
+    });
   });
 
   test.each([

@@ -19,8 +19,14 @@ jest.mock('expo-network');
 jest.mock('expo-sqlite', () => ({ openDatabaseAsync: jest.fn() }));
 
 test('the clipboard passes text both ways, and a refusal is no crash', async () => {
-  jest.mocked(Clipboard.setStringAsync).mockResolvedValueOnce(true).mockRejectedValueOnce(new Error('denied'));
-  jest.mocked(Clipboard.getStringAsync).mockResolvedValueOnce('año').mockRejectedValueOnce(new Error('denied'));
+  jest
+    .mocked(Clipboard.setStringAsync)
+    .mockResolvedValueOnce(true)
+    .mockRejectedValueOnce(new Error('denied'));
+  jest
+    .mocked(Clipboard.getStringAsync)
+    .mockResolvedValueOnce('año')
+    .mockRejectedValueOnce(new Error('denied'));
 
   expect([await deviceClipboard.write('año'), await deviceClipboard.write('año')]).toEqual([true, false]);
   expect(Clipboard.setStringAsync).toHaveBeenCalledWith('año');

@@ -32,12 +32,16 @@ test("a later release's database is left alone", async () => {
 test('a write that fills the disk is named so and undone, and the next one works', async () => {
   const database = createDatabase(() => MemoryConnection.open());
   await database.read((sql) => sql.execAsync('CREATE TABLE notes (text); PRAGMA max_page_count = 40'));
-  const filling = database.write((sql) => sql.execAsync("INSERT INTO notes VALUES ('undone'), (zeroblob(1e6))"));
+  const filling = database.write((sql) =>
+    sql.execAsync("INSERT INTO notes VALUES ('undone'), (zeroblob(1e6))"),
+  );
   const next = database.write((sql) => sql.execAsync("INSERT INTO notes VALUES ('kept')"));
 
   expect(await filling.catch(storageProblemOf)).toBe('full');
   await next;
-  expect(await database.read((sql) => sql.getAllAsync('SELECT * FROM notes', []))).toEqual([{ text: 'kept' }]);
+  expect(await database.read((sql) => sql.getAllAsync('SELECT * FROM notes', []))).toEqual([
+    { text: 'kept' },
+  ]);
 });
 
 test('a database that would not open is tried again at the next use', async () => {

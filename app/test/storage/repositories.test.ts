@@ -7,16 +7,29 @@ beforeEach(async () => {
 });
 
 function draft(sourceText: string, rest: Partial<TranslationDraft> = {}): TranslationDraft {
-  return { sourceLang: 'en', targetLang: 'es', sourceText, targetText: 'sí', sourceType: 'text', warnings: [], ...rest };
+  return {
+    sourceLang: 'en',
+    targetLang: 'es',
+    sourceText,
+    targetText: 'sí',
+    sourceType: 'text',
+    warnings: [],
+    ...rest,
+  };
 }
 
 const save = async (...text: Parameters<typeof draft>) => (await fakes.history.save(draft(...text))).entry;
-const listed = async (query = {}) => (await fakes.history.list({ limit: 50, ...query })).map(({ sourceText }) => sourceText);
+const listed = async (query = {}) =>
+  (await fakes.history.list({ limit: 50, ...query })).map(({ sourceText }) => sourceText);
 
 describe('the 60 s rule', () => {
   test('updates only the newest entry, and only in the same direction', async () => {
     const first = await save('no');
-    expect(await save('no', { targetText: 'nada', sourceType: 'voice' })).toEqual({ ...first, targetText: 'nada', sourceType: 'voice' });
+    expect(await save('no', { targetText: 'nada', sourceType: 'voice' })).toEqual({
+      ...first,
+      targetText: 'nada',
+      sourceType: 'voice',
+    });
     await save('no', { sourceLang: 'es', targetLang: 'en' });
     await save('no');
     expect(await listed()).toHaveLength(3);
@@ -79,8 +92,14 @@ describe('lists', () => {
 });
 
 describe('conversations', () => {
-  const talk = { id: 'talk', topLang: 'es', bottomLang: 'en', startedAt: '2026-01-01T10:00:00.000Z' } as const;
-  const saveTurn = (text: string, order: number) => fakes.conversations.saveTurn(talk, { ...draft(text), side: 'bottom', order });
+  const talk = {
+    id: 'talk',
+    topLang: 'es',
+    bottomLang: 'en',
+    startedAt: '2026-01-01T10:00:00.000Z',
+  } as const;
+  const saveTurn = (text: string, order: number) =>
+    fakes.conversations.saveTurn(talk, { ...draft(text), side: 'bottom', order });
 
   test('turns are never merged, and saving an order again corrects it', async () => {
     await saveTurn('yes', 1);
@@ -90,7 +109,10 @@ describe('conversations', () => {
     expect(await listed()).toHaveLength(3);
     expect(await fakes.conversations.get('talk')).toMatchObject({
       turnCount: 2,
-      turns: [{ sourceText: 'yes', order: 0, side: 'bottom' }, { sourceText: 'yes please', order: 1 }],
+      turns: [
+        { sourceText: 'yes', order: 0, side: 'bottom' },
+        { sourceText: 'yes please', order: 1 },
+      ],
     });
   });
 

@@ -19,7 +19,12 @@ test('a fresh install has the defaults', () => {
 });
 
 test('a damaged value falls back by itself', () => {
-  const stored = { saveHistory: false, speechRate: 9, esVoice: 'fr', lastPair: { source: 'es', target: 'es' } };
+  const stored = {
+    saveHistory: false,
+    speechRate: 9,
+    esVoice: 'fr',
+    lastPair: { source: 'es', target: 'es' },
+  };
   expect(parseSettings(JSON.stringify(stored))).toEqual({ ...DEFAULT_SETTINGS, saveHistory: false });
 });
 

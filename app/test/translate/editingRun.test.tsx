@@ -1,7 +1,17 @@
 import { act, screen } from '@testing-library/react-native';
 import { changeSettings, useSettings } from '@/stores/settings';
 import { pass } from '../support/render';
-import { button, input, openTranslate, press, resultCard, savedEntries, savedTexts, say, type } from './driver';
+import {
+  button,
+  input,
+  openTranslate,
+  press,
+  resultCard,
+  savedEntries,
+  savedTexts,
+  say,
+  type,
+} from './driver';
 
 const QUESTION = 'where is the bus stop';
 

@@ -2,7 +2,17 @@ import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { Modal } from 'react-native';
 import { changeSettings } from '@/stores/settings';
 import { pass } from '../support/render';
-import { button, input, openTranslate, press, resultCard, savedEntries, savedTexts, say, type } from './driver';
+import {
+  button,
+  input,
+  openTranslate,
+  press,
+  resultCard,
+  savedEntries,
+  savedTexts,
+  say,
+  type,
+} from './driver';
 
 test('Copy puts the translation on the clipboard, or says that it could not', async () => {
   const { clipboard } = await openTranslate();
@@ -98,7 +108,15 @@ test('a word shows its meanings, with article, gender, region, example and false
   await type('carpet');
 
   const card = within(screen.getByLabelText('Meanings'));
-  for (const text of ['noun', 'la alfombra', 'fem.', example.es, 'Spain', 'fitted', 'False friend: Carpeta is a folder.']) {
+  for (const text of [
+    'noun',
+    'la alfombra',
+    'fem.',
+    example.es,
+    'Spain',
+    'fitted',
+    'False friend: Carpeta is a folder.',
+  ]) {
     expect(card.getByText(text)).toBeOnTheScreen();
   }
   await press('Pronounce la alfombra');
@@ -144,7 +162,9 @@ describe('a transcript', () => {
   });
 
   test('is still voice after a Retry', async () => {
-    const { synthesiser, translator } = await openTranslate(({ translator }) => (translator.failure = 'server'));
+    const { synthesiser, translator } = await openTranslate(
+      ({ translator }) => (translator.failure = 'server'),
+    );
     await say('hello');
     translator.failure = null;
     await press('Retry');

@@ -20,7 +20,9 @@ describe('typing', () => {
     expect(translator.calls).toEqual([]);
 
     await pass(1);
-    expect(translator.calls).toMatchObject([{ texts: ['How much does it cost?'], source: 'en', target: 'es' }]);
+    expect(translator.calls).toMatchObject([
+      { texts: ['How much does it cost?'], source: 'en', target: 'es' },
+    ]);
     expect(resultCard().getByText('¿Cuánto cuesta?')).toHaveProp('accessibilityLanguage', 'es');
     expect(system.announced).toEqual(['¿Cuánto cuesta?']);
     expect(await savedEntries()).toMatchObject([{ targetText: '¿Cuánto cuesta?', sourceType: 'text' }]);
@@ -152,7 +154,10 @@ describe('swap', () => {
     expect(input()).toHaveDisplayValue('¿Cuánto cuesta?');
     expect(resultCard().getByText('How much is it?')).toBeOnTheScreen();
     expect(haptics.tap).toHaveBeenCalledTimes(1);
-    expect(JSON.parse(preferences.values.get('lorito.settings')!).lastPair).toEqual({ source: 'es', target: 'en' });
+    expect(JSON.parse(preferences.values.get('lorito.settings')!).lastPair).toEqual({
+      source: 'es',
+      target: 'en',
+    });
   });
 
   test.each([
