@@ -3,13 +3,16 @@ import { randomUUID } from 'expo-crypto';
 import { Root } from '@/navigation/Root';
 import { provideServices } from '@/services';
 import { backendAddress } from '@/services/backend/address';
+import { createDiagnosticsSender } from '@/services/backend/diagnostics';
 import { createHttpTranslator } from '@/services/backend/translator';
 import { deviceClipboard } from '@/services/device/clipboard';
+import { onCrash } from '@/services/device/crashes';
 import { deviceHaptics } from '@/services/device/haptics';
 import { deviceNetwork } from '@/services/device/network';
 import { deviceSystem } from '@/services/device/system';
 import { deviceWakeLock } from '@/services/device/wakeLock';
 import { createThumbnails } from '@/services/files/deviceThumbnails';
+import { shareCsv } from '@/services/files/shareCsv';
 import { createConversationRepository } from '@/services/storage/conversations';
 import { createDatabase } from '@/services/storage/database';
 import { createHistoryRepository } from '@/services/storage/history';
@@ -18,12 +21,15 @@ import { createTrash } from '@/services/storage/trash';
 import { createRecogniser } from '@/services/voice/createRecogniser';
 import { deviceSynthesiser } from '@/services/voice/synthesiser';
 import { startApp } from '@/stores/startup';
+import { version } from './package.json';
 
 const backend = backendAddress();
 const database = createDatabase(openConnection);
 
 provideServices({
   translator: createHttpTranslator(backend),
+  diagnostics: createDiagnosticsSender(backend),
+  build: { version, backend },
 
   history: createHistoryRepository(database, randomUUID),
   conversations: createConversationRepository(database, randomUUID),
@@ -39,6 +45,8 @@ provideServices({
   haptics: deviceHaptics,
   network: deviceNetwork,
   system: deviceSystem,
+  shareCsv,
+  onCrash,
   wakeLock: deviceWakeLock,
 });
 void startApp();

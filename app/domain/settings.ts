@@ -1,7 +1,7 @@
 import { formalitySchema, languagePairSchema, pairFrom, spanishRegionSchema } from '@lorito/contract';
 import { z } from 'zod';
 
-export const SPEECH_RATE = { min: 0.5, max: 1.5 } as const;
+export const SPEECH_RATE = { min: 0.5, max: 1.5, step: 0.1 } as const;
 
 /** Each field falls back by itself, so one damaged value costs no other. */
 const settingsSchema = z.object({
@@ -13,6 +13,8 @@ const settingsSchema = z.object({
   diagnostics: z.boolean().catch(false),
   lastPair: languagePairSchema.catch(pairFrom('en')),
   formality: formalitySchema.catch('formal'),
+  /** Which form of a Phrasebook phrase to say, where Spanish has two. */
+  speakerGender: z.enum(['masculine', 'feminine']).catch('masculine'),
   /** The regions whose missing voice the user has been told of. */
   voiceNotices: z.array(z.string()).optional().catch(undefined),
 });
@@ -26,4 +28,9 @@ export function parseSettings(stored: string | null): Settings {
   } catch {
     return DEFAULT_SETTINGS;
   }
+}
+
+/** Sums of tenths, and a phone's slider, give values such as 1.2000000476. */
+export function nearestSpeechRate(rate: number): number {
+  return Math.min(SPEECH_RATE.max, Math.max(SPEECH_RATE.min, Number(rate.toFixed(1))));
 }

@@ -2,8 +2,11 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { ListeningOverlay } from '@/components/voice/ListeningOverlay';
+import { AboutScreen } from '@/screens/about/AboutScreen';
 import { CameraScreen } from '@/screens/camera/CameraScreen';
 import { ConversationScreen } from '@/screens/conversation/ConversationScreen';
+import { ConversationRecordScreen } from '@/screens/conversationRecord/ConversationRecordScreen';
+import { DetailScreen } from '@/screens/detail/DetailScreen';
 import { HistoryScreen } from '@/screens/history/HistoryScreen';
 import { PhrasebookScreen } from '@/screens/phrasebook/PhrasebookScreen';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
@@ -36,7 +39,10 @@ export function Navigator(): ReactElement {
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={Tabs} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
+      <Stack.Screen name="About" component={AboutScreen} />
       <Stack.Screen name="Phrasebook" component={PhrasebookScreen} />
+      <Stack.Screen name="Detail" component={DetailScreen} />
+      <Stack.Screen name="ConversationRecord" component={ConversationRecordScreen} />
     </Stack.Navigator>
   );
 }

@@ -11,7 +11,10 @@ export type TabParams = {
 export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Settings: undefined;
+  About: undefined;
   Phrasebook: undefined;
+  Detail: { id: string };
+  ConversationRecord: { id: string };
 };
 
 declare global {
@@ -31,7 +34,10 @@ export const linking: LinkingOptions<StackParams> = {
         screens: { Translate: '', Camera: 'camera', Conversation: 'conversation', History: 'history' },
       },
       Settings: 'settings',
+      About: 'about',
       Phrasebook: 'phrasebook',
+      Detail: 'history/:id',
+      ConversationRecord: 'history/conversation/:id',
     },
   },
 };

@@ -1,4 +1,5 @@
 import type { AsyncStorageStatic } from '@react-native-async-storage/async-storage';
+import type { DiagnosticsSender } from './backend/diagnostics';
 import type { Translator } from './backend/translator';
 import type { Clipboard } from './device/clipboard';
 import type { Haptics } from './device/haptics';
@@ -15,6 +16,8 @@ import type { Synthesiser } from './voice/synthesiser';
 /** Everything outside the app's own memory. App.tsx provides the real ones. */
 export interface Services {
   translator: Translator;
+  diagnostics: DiagnosticsSender;
+  build: { version: string; backend: string };
 
   history: HistoryRepository;
   conversations: ConversationRepository;
@@ -30,6 +33,8 @@ export interface Services {
   haptics: Haptics;
   network: Network;
   system: System;
+  shareCsv: (name: string, content: string) => Promise<void>;
+  onCrash: (listener: () => Promise<void>) => void;
   wakeLock: WakeLock;
 }
 

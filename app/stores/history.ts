@@ -16,6 +16,10 @@ type ProblemTest = (problem: StorageProblem) => boolean;
 /** Goes up after each change to the history, so that whatever shows it reads again. */
 export const useHistoryRevision = create(() => ({ revision: 0 }));
 
+export function historyChanged(): void {
+  useHistoryRevision.setState(({ revision }) => ({ revision: revision + 1 }));
+}
+
 /** Every write goes through here. A failure is told to the user, unless `alreadyShown`, and gives null. */
 export async function changeHistory<Result>(
   change: Change<Result>,
@@ -23,7 +27,7 @@ export async function changeHistory<Result>(
 ): Promise<Result | null> {
   try {
     const result = await change(services());
-    useHistoryRevision.setState(({ revision }) => ({ revision: revision + 1 }));
+    historyChanged();
     return result;
   } catch (error) {
     const problem = storageProblemOf(error);

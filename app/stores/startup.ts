@@ -1,6 +1,8 @@
 import { create } from 'zustand';
 import { endAbandonedConversations } from './conversationVisit';
+import { purgeLeftovers } from './deletion';
 import { watchDevice } from './device';
+import { startDiagnostics } from './diagnostics';
 import { watchMicrophone } from './microphone';
 import { loadSettings } from './settings';
 import { prepareSpeech } from './speech';
@@ -14,5 +16,7 @@ export async function startApp(): Promise<void> {
   watchMicrophone();
   await loadSettings();
   useStartup.setState({ ready: true });
+  void startDiagnostics();
+  void purgeLeftovers();
   endAbandonedConversations();
 }

@@ -37,6 +37,11 @@ export class App {
     return this.page.getByRole('region', { name: 'Translation' }).getByRole('status');
   }
 
+  /** The rows that History has drawn. */
+  get entries() {
+    return this.page.getByRole('button', { name: /, (English to Spanish|Spanish to English), / });
+  }
+
   /** Types on the Translate screen, presses Translate and gives the result. Each call makes its own history entry. */
   async translate(text: string) {
     await this.input.fill(text);

@@ -6,7 +6,7 @@ import { spacing } from '@/constants/theme';
 import { useShortScreen } from '@/hooks/useShortScreen';
 import { AppText } from './AppText';
 
-interface EmptyStateProps {
+export interface EmptyStateProps {
   pose: ParrotPose;
   title: string;
   hint?: string;

@@ -2,14 +2,14 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { radius, sizes, spacing } from '@/constants/theme';
 import { themedStyles } from '@/hooks/useTheme';
-import { AppText } from './AppText';
 import { Motion } from './Motion';
+import { RowLabel } from './RowLabel';
 import { Touchable } from './Touchable';
 
 const TRACK = { width: 50, height: 30, padding: 3 };
 const THUMB = TRACK.height - 2 * TRACK.padding;
 
-interface SwitchRowProps {
+export interface SwitchRowProps {
   label: string;
   hint?: string;
   value: boolean;
@@ -28,14 +28,7 @@ export function SwitchRow({ label, hint, value, onChange }: SwitchRowProps): Rea
       onPress={() => onChange(!value)}
       style={styles.row}
     >
-      <View style={styles.words}>
-        <AppText variant="strong">{label}</AppText>
-        {hint && (
-          <AppText variant="caption" color="quiet">
-            {hint}
-          </AppText>
-        )}
-      </View>
+      <RowLabel label={label} hint={hint} />
       <View style={[styles.track, value && styles.on]}>
         <Motion to={{ translateX: value ? TRACK.width - TRACK.height : 0 }} style={styles.thumb} />
       </View>
@@ -51,7 +44,6 @@ const useStyles = themedStyles((colors) => ({
     gap: spacing.gap,
     paddingVertical: spacing.gap,
   },
-  words: { flex: 1 },
   track: { ...TRACK, borderRadius: radius.round, backgroundColor: colors.switchOff },
   on: { backgroundColor: colors.brand },
   thumb: { width: THUMB, height: THUMB, borderRadius: radius.round, backgroundColor: colors.onBrand },

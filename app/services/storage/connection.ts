@@ -7,6 +7,8 @@ export interface Connection {
   execAsync(sql: string): Promise<void>;
   runAsync(sql: string, values: SqlValue[]): Promise<unknown>;
   getAllAsync<Row>(sql: string, values: SqlValue[]): Promise<Row[]>;
+  /** Closes the connection and deletes its file. */
+  erase(): Promise<void>;
 }
 
 /** Unlike expo-sqlite's own, this keeps the first error: on a full disk SQLite has already rolled back. */

@@ -8,24 +8,19 @@ export interface Database {
   read<Result>(work: Work<Result>): Promise<Result>;
   /** All or nothing. */
   write<Result>(work: Work<Result>): Promise<Result>;
+  /** Deletes the file, which works even when it is damaged or the disk is full. The next use makes a new one. */
+  erase(): Promise<void>;
 }
 
 /** Opens and migrates at first use, and tries again at the next use if that failed. */
 export function createDatabase(open: () => Promise<Connection>): Database {
   let opening: Promise<Connection> | undefined;
+  let prepared = false;
   let queue: Promise<unknown> = Promise.resolve();
-
-  async function prepare(): Promise<Connection> {
-    const sql = await open();
-    // secure_delete overwrites deleted words, which would otherwise stay readable in the file.
-    await sql.execAsync('PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON');
-    await migrate(sql, MIGRATIONS);
-    return sql;
-  }
 
   function connect(): Promise<Connection> {
     if (!opening) {
-      opening = prepare();
+      opening = queue.then(() => open());
       opening.catch(() => (opening = undefined));
     }
     return opening;
@@ -38,5 +33,28 @@ export function createDatabase(open: () => Promise<Connection>): Database {
     return result;
   }
 
-  return { read: enqueue, write: (work) => enqueue((sql) => inTransaction(sql, () => work(sql))) };
+  async function prepare(sql: Connection): Promise<void> {
+    // secure_delete overwrites deleted words, which would otherwise stay readable in the file.
+    await sql.execAsync('PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON');
+    await migrate(sql, MIGRATIONS);
+    prepared = true;
+  }
+
+  function read<Result>(work: Work<Result>): Promise<Result> {
+    return enqueue(async (sql) => {
+      if (!prepared) await prepare(sql);
+      return work(sql);
+    });
+  }
+
+  function erase(): Promise<void> {
+    const erasing = enqueue((sql) => {
+      prepared = false;
+      return sql.erase();
+    });
+    opening = undefined;
+    return erasing;
+  }
+
+  return { read, write: (work) => read((sql) => inTransaction(sql, () => work(sql))), erase };
 }

@@ -1,13 +1,14 @@
 import type { HistoryFilter, TranslatedText, Translation, TranslationDraft } from '@/domain/history';
 import { mergeRepeat, repeats } from '@/domain/historyMerge';
+import { searchForm } from '@/domain/search';
 import type { Connection, SqlValue } from './connection';
 import type { Database } from './database';
-import { newEntry, NEWEST_FIRST, putEntry, searchForm, selectEntries, selectEntry } from './rows';
+import { newEntry, NEWEST_FIRST, putEntry, selectEntries, selectEntry } from './rows';
 
 export interface HistoryQuery {
   filter?: HistoryFilter;
   search?: string;
-  limit: number;
+  limit?: number;
   offset?: number;
 }
 
@@ -15,6 +16,11 @@ export interface SavedEntry {
   entry: Translation;
   /** True when an earlier entry was updated under the 60 s rule. */
   merged: boolean;
+}
+
+export interface HistoryTotals {
+  all: number;
+  starred: number;
 }
 
 export type TextPair = Pick<TranslatedText, 'sourceLang' | 'sourceText' | 'targetText'>;
@@ -25,6 +31,7 @@ export interface HistoryRepository {
   get(id: string): Promise<Translation | null>;
   /** Newest first; under the Starred filter, most recently starred first. */
   list(query: HistoryQuery): Promise<Translation[]>;
+  totals(): Promise<HistoryTotals>;
   setStarred(id: string, starred: boolean): Promise<void>;
   isTextStarred(text: TextPair): Promise<boolean>;
   /** Stars the newest entry with these texts, adding one if there is none. */
@@ -32,6 +39,7 @@ export interface HistoryRepository {
   unstarText(text: TextPair): Promise<void>;
 }
 
+const NO_LIMIT = -1;
 const SAME_TEXT = 'AND sourceLang = ? AND sourceText = ? AND targetText = ?';
 const STARRED = 'AND starredAt IS NOT NULL';
 
@@ -39,7 +47,12 @@ function textValues({ sourceLang, sourceText, targetText }: TextPair): SqlValue[
   return [sourceLang, sourceText, targetText];
 }
 
-function listClauses({ filter = 'all', search = '', limit, offset = 0 }: HistoryQuery): [string, SqlValue[]] {
+function listClauses({
+  filter = 'all',
+  search = '',
+  limit = NO_LIMIT,
+  offset = 0,
+}: HistoryQuery): [string, SqlValue[]] {
   const clauses: string[] = [];
   const values: SqlValue[] = [];
   const sought = searchForm(search);
@@ -76,6 +89,15 @@ export function createHistoryRepository(database: Database, newId: () => string)
     get: (id) => database.read((sql) => selectEntry(sql, 'AND id = ?', [id])),
 
     list: (query) => database.read((sql) => selectEntries(sql, ...listClauses(query))),
+
+    totals: () =>
+      database.read(async (sql) => {
+        const [totals] = await sql.getAllAsync<HistoryTotals>(
+          'SELECT count(*) AS "all", count(starredAt) AS starred FROM translations WHERE hidden = 0',
+          [],
+        );
+        return totals;
+      }),
 
     setStarred: (id, starred) => database.write((sql) => markStar(sql, id, starred)),
 

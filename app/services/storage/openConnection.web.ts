@@ -1,6 +1,6 @@
-import { openDatabaseAsync } from 'expo-sqlite';
 import { StorageFailure } from '@/domain/failures';
 import { type Connection, DATABASE_NAME } from './connection';
+import { openExpoDatabase } from './expoDatabase';
 
 /** Long enough for a page that is being reloaded to let go. */
 const LOCK_WAIT_MS = 2_000;
@@ -23,5 +23,5 @@ function claimForThisTab(): Promise<void> {
 export async function openConnection(): Promise<Connection> {
   if (!isSecureContext) throw new StorageFailure('insecure');
   if (!holdsLock) await claimForThisTab();
-  return openDatabaseAsync(DATABASE_NAME);
+  return openExpoDatabase();
 }

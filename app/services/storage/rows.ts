@@ -1,5 +1,5 @@
-import { fold } from '@lorito/contract';
 import type { TranslatedText, Translation, TurnPlace } from '@/domain/history';
+import { searchForm } from '@/domain/search';
 import type { Connection, SqlValue } from './connection';
 
 const ENTRY_COLUMNS = `id, createdAt, starredAt, sourceType, sourceLang, targetLang, conversationId, imagePath,
@@ -76,9 +76,4 @@ export async function putEntry(sql: Connection, entry: Translation & Partial<Tur
      ON CONFLICT (id) DO UPDATE SET ${columns.map((column) => `${column} = excluded.${column}`).join()}`,
     Object.values(row),
   );
-}
-
-/** Folds case and accents, and also spacing and the curly quotes that phone keyboards put in. */
-export function searchForm(text: string): string {
-  return fold(text).replace(/[‘’]/g, "'").replace(/[“”]/g, '"').replace(/\s+/g, ' ').trim();
 }

@@ -10,6 +10,8 @@ export interface Trash {
   purge(id: string): Promise<string[]>;
   purgeAllHidden(): Promise<string[]>;
   clear(options: { includingStarred: boolean }): Promise<string[]>;
+  /** Deletes the whole database. */
+  wipe(): Promise<void>;
 }
 
 export function createTrash(database: Database): Trash {
@@ -37,5 +39,6 @@ export function createTrash(database: Database): Trash {
     purgeAllHidden: () => deleteWhere('hidden = 1'),
     clear: ({ includingStarred }) =>
       deleteWhere(includingStarred ? 'TRUE' : 'starredAt IS NULL OR hidden = 1'),
+    wipe: database.erase,
   };
 }

@@ -17,6 +17,8 @@ async function createFakes() {
   const database = createDatabase(async () => sqlite);
   return {
     translator: new FakeTranslator(),
+    diagnostics: { send: jest.fn(async () => true) },
+    build: { version: '1.2.3', backend: 'https://lorito.example' },
 
     sqlite,
     history: createHistoryRepository(database, randomUUID),
@@ -33,6 +35,8 @@ async function createFakes() {
     haptics: { tap: jest.fn() },
     network: new FakeNetwork(),
     system: new FakeSystem(),
+    shareCsv: jest.fn(async () => undefined),
+    onCrash: jest.fn(),
     wakeLock: new FakeWakeLock(),
   };
 }

@@ -6,7 +6,7 @@ export class MemoryConnection implements Connection {
   /** While set, every statement fails with this message, such as "database or disk is full". */
   failure: string | null = null;
 
-  private constructor(readonly engine) {}
+  private constructor(public engine) {}
 
   static async open(file?: Uint8Array) {
     const { Database } = await initSqlJs();
@@ -25,6 +25,10 @@ export class MemoryConnection implements Connection {
     const rows: Row[] = [];
     this.working().each(sql, values, (row) => rows.push(row));
     return rows;
+  }
+
+  async erase() {
+    this.engine = (await MemoryConnection.open()).engine;
   }
 
   private working() {

@@ -1,0 +1,74 @@
+import type { ReactElement } from 'react';
+import { Text, View } from 'react-native';
+import { AppText, type AppTextProps } from '@/components/ui/AppText';
+import { Touchable, type TouchableProps } from '@/components/ui/Touchable';
+import { spacing } from '@/constants/theme';
+import { historyWording, SHORT_DIRECTIONS } from '@/constants/wording/history';
+import { formatDate } from '@/domain/dates';
+import type { Translation } from '@/domain/history';
+import type { HistoryView } from '@/domain/historyList';
+import { type Excerpt, excerptOf } from '@/domain/search';
+import { themedStyles } from '@/hooks/useTheme';
+import { useWording } from '@/hooks/useWording';
+import { useDevice } from '@/stores/device';
+import { SourceBadge } from './SourceBadge';
+
+function Line({
+  excerpt: [before, match, after],
+  ...rest
+}: AppTextProps & { excerpt: Excerpt }): ReactElement {
+  const styles = useStyles();
+  return (
+    <AppText numberOfLines={1} {...rest}>
+      {before}
+      {match !== '' && <Text style={styles.match}>{match}</Text>}
+      {after}
+    </AppText>
+  );
+}
+
+interface EntrySummaryProps extends HistoryView, Omit<TouchableProps, 'children'> {
+  entry: Translation;
+}
+
+/** An entry in three lines, with what was searched for marked. */
+export function EntrySummary({ entry, filter, search, ...rest }: EntrySummaryProps): ReactElement {
+  const styles = useStyles();
+  const words = useWording(historyWording);
+  const language = useDevice((device) => device.language);
+  const source = excerptOf(entry.sourceText, search);
+  const target = excerptOf(entry.targetText, search);
+  // Starred entries have no day headings.
+  const when = formatDate(new Date(entry.createdAt), filter === 'starred' ? 'shortDay' : 'time', language);
+  const doubtful = entry.warnings.length > 0;
+  const facts = [words.directions[entry.sourceLang], words.filters[entry.sourceType], when];
+  const name = [source.join(''), target.join(''), ...facts, ...(doubtful ? [words.doubtful] : [])];
+  return (
+    <Touchable aria-label={name.join(', ')} style={styles.summary} {...rest}>
+      <SourceBadge type={entry.sourceType} />
+      <View style={styles.lines}>
+        <Line excerpt={source} variant="caption" color="quiet" language={entry.sourceLang} />
+        <Line excerpt={target} variant="strong" language={entry.targetLang} />
+        <AppText variant="small" color="quiet" style={styles.facts}>
+          {SHORT_DIRECTIONS[entry.sourceLang]} · {when}
+          {doubtful && <Text style={styles.doubt}> · {words.doubtful}</Text>}
+        </AppText>
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  summary: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingLeft: spacing.margin,
+    paddingVertical: 11,
+  },
+  lines: { flex: 1 },
+  match: { color: colors.text, backgroundColor: colors.highlight, borderRadius: 4 },
+  facts: { marginTop: 1 },
+  doubt: { color: colors.accent },
+}));

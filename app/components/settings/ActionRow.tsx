@@ -1,0 +1,39 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { RowLabel, type RowLabelProps } from '@/components/ui/RowLabel';
+import { Touchable } from '@/components/ui/Touchable';
+import { sizes, spacing } from '@/constants/theme';
+import { useColors } from '@/hooks/useTheme';
+
+interface ActionRowProps extends RowLabelProps {
+  icon: LucideIcon;
+  busy?: boolean;
+  onPress: () => void;
+}
+
+export function ActionRow({ icon: Icon, busy, onPress, ...words }: ActionRowProps): ReactElement {
+  const ink = useColors()[words.color ?? 'quiet'];
+  return (
+    <Touchable
+      aria-label={words.label}
+      accessibilityHint={words.hint}
+      aria-busy={busy}
+      onPress={() => onPress()}
+      style={styles.row}
+    >
+      <RowLabel {...words} />
+      {busy ? <ActivityIndicator aria-hidden color={ink} /> : <Icon color={ink} size={22} />}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: sizes.button,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.gap,
+    paddingVertical: 10,
+  },
+});

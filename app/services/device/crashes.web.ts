@@ -1,0 +1,3 @@
+export function onCrash(listener: () => Promise<void>): void {
+  addEventListener('error', () => void listener());
+}
