@@ -25,7 +25,7 @@ export class FakeSynthesiser implements Synthesiser {
     this.speaking = true;
     const end = await new Promise<UtteranceEnd>((resolve) => {
       setTimeout(() => resolve('done'), this.durationMs);
-      signal.addEventListener('abort', () => resolve('stopped'));
+      signal.onabort = () => resolve('stopped');
     });
     this.speaking = false;
     return end;
