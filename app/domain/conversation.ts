@@ -15,6 +15,10 @@ export function latestFor(reader: Language, turns: LiveTurn[]): LiveTurn | undef
   return turns.findLast(({ translation }) => translation?.targetLang === reader);
 }
 
+export function hasNotice({ failure, translation }: LiveTurn): boolean {
+  return Boolean(failure ?? translation?.warnings.length);
+}
+
 export function failedTurns(turns: LiveTurn[]): LiveTurn[] {
   return turns.filter(({ failure }) => failure);
 }

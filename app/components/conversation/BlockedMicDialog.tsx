@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { PermissionHelp } from '@/components/permissions/PermissionHelp';
 import { Dialog } from '@/components/ui/Dialog';
+import { spacing } from '@/constants/theme';
 import { listeningProblemWording } from '@/constants/wording/listening';
 import { micIdFor } from '@/domain/conversation';
 import { useWording } from '@/hooks/useWording';
@@ -14,7 +16,9 @@ export function BlockedMicDialog(): ReactElement {
   );
   return (
     <Dialog visible={visible} title={title} message={hint} onClose={dismissTrouble}>
-      <PermissionHelp permission="microphone" />
+      <View style={{ marginTop: spacing.small }}>
+        <PermissionHelp permission="microphone" />
+      </View>
     </Dialog>
   );
 }

@@ -17,7 +17,7 @@ export function Half({ language, side }: { language: Language; side: Side }): Re
   const styles = useStyles();
   const editor = useTurnEditor(language);
   const name = commonWording[language].languages[language];
-  const paddingTop = useShortScreen() ? spacing.tiny : spacing.gap;
+  const paddingTop = useShortScreen() ? spacing.small : spacing.gap;
   return (
     <View
       role="region"
@@ -46,5 +46,5 @@ const useStyles = themedStyles((colors) => ({
   en: { backgroundColor: colors.enSurface },
   es: { backgroundColor: colors.esSurface },
   turned: { transform: [{ rotate: '180deg' }] },
-  name: { paddingHorizontal: spacing.margin, paddingVertical: 2 },
+  name: { paddingHorizontal: spacing.margin, marginBottom: -spacing.tiny, zIndex: 1 },
 }));

@@ -30,7 +30,7 @@ export function HalfControls({ language, onType }: { language: Language; onType:
     </AppText>
   );
   return (
-    <View style={styles.controls}>
+    <View style={[styles.controls, !short && styles.roomy]}>
       <View style={styles.row}>
         <View style={styles.side}>
           <IconButton
@@ -58,6 +58,7 @@ export function HalfControls({ language, onType }: { language: Language; onType:
 
 const styles = StyleSheet.create({
   controls: { gap: spacing.small, padding: spacing.small },
+  roomy: { paddingVertical: spacing.gap },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.small },
   side: { flex: 1 },
 });

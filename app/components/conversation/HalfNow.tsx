@@ -73,7 +73,7 @@ export function HalfNow({ language, moment }: { language: Language; moment: Half
 }
 
 const styles = StyleSheet.create({
-  invitation: { flexGrow: 1, alignSelf: 'center', justifyContent: 'center', maxWidth: 250, gap: 2 },
+  invitation: { alignSelf: 'center', maxWidth: 250, gap: 2 },
   problem: { gap: spacing.tiny },
   heard: { flexShrink: 1 },
 });

@@ -51,6 +51,7 @@ function Said({ turn, onCorrect }: Pick<TurnRowProps, 'turn' | 'onCorrect'>): Re
 }
 
 function Received({ translation, large }: { translation: TranslatedText; large: boolean }): ReactElement {
+  const { bubble } = useColors();
   const { targetText: text, targetLang: language } = translation;
   return (
     <View style={styles.received}>
@@ -66,9 +67,9 @@ function Received({ translation, large }: { translation: TranslatedText; large: 
         language={language}
         label={halfWording[language].replay}
         labelLanguage={language}
-        variant={large ? 'card' : 'plain'}
         color={`${language}Ink`}
         iconSize={20}
+        style={large && { backgroundColor: bubble }}
       />
     </View>
   );

@@ -33,7 +33,9 @@ export function ListeningTrouble({ mic, problem }: Trouble): ReactElement {
     <ScrollView style={styles.scroller}>
       <View role="alert" style={styles.content}>
         <EmptyState pose="puzzled" title={title} hint={hint}>
-          <WayForward mic={mic} problem={problem} />
+          <View style={styles.way}>
+            <WayForward mic={mic} problem={problem} />
+          </View>
         </EmptyState>
       </View>
     </ScrollView>
@@ -42,5 +44,6 @@ export function ListeningTrouble({ mic, problem }: Trouble): ReactElement {
 
 const styles = StyleSheet.create({
   scroller: { flexGrow: 0, marginHorizontal: -spacing.margin },
-  content: { paddingHorizontal: spacing.margin, paddingBottom: spacing.large },
+  content: { paddingHorizontal: spacing.margin, paddingBottom: 20 },
+  way: { marginTop: spacing.gap },
 });

@@ -8,7 +8,8 @@ import { radius } from '@/constants/theme';
 import { themedStyles, useColors } from '@/hooks/useTheme';
 import { PulseRings } from './PulseRings';
 
-const STOP_ICON = { icon: Square, iconSize: 24, solid: true };
+/** It stays at full strength under a finger that holds it. */
+const STOP_LOOK = { icon: Square, iconSize: 24, solid: true, style: { opacity: 1 } };
 
 interface RoundMicProps extends Omit<IconButtonProps, 'icon'> {
   /** Shows Stop, inside rings that follow the voice. */
@@ -22,7 +23,7 @@ export function RoundMic({ listening, locked, ...button }: RoundMicProps): React
   return (
     <View>
       {listening && <PulseRings />}
-      <IconButton icon={Mic} variant="primary" {...button} {...(listening && STOP_ICON)} />
+      <IconButton icon={Mic} variant="primary" {...button} {...(listening && STOP_LOOK)} />
       {locked && (
         <View style={styles.lock}>
           <Lock color={colors.onToast} size={12} strokeWidth={2.75} />

@@ -1,4 +1,3 @@
-import { otherLanguage } from '@lorito/contract';
 import { useFocusEffect } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -11,15 +10,15 @@ import { useConversation } from '@/stores/conversation';
 import { visitConversation } from '@/stores/conversationVisit';
 
 export function ConversationScreen(): ReactElement {
-  const top = useConversation((conversation) => conversation.topLang);
-  const bottom = otherLanguage(top);
+  const swapped = useConversation(({ topLang }) => topLang === 'en');
   useFocusEffect(visitConversation);
   return (
     <Screen layout="bare">
-      <View style={styles.halves}>
-        <Half key={top} language={top} side="top" />
+      {/* A swap changes only styles: a half that moved in the tree would lose its scroll position. */}
+      <View style={[styles.halves, swapped && styles.swapped]}>
+        <Half language="es" side={swapped ? 'bottom' : 'top'} />
         <MiddleBar />
-        <Half key={bottom} language={bottom} side="bottom" />
+        <Half language="en" side={swapped ? 'top' : 'bottom'} />
       </View>
       <BlockedMicDialog />
     </Screen>
@@ -28,4 +27,5 @@ export function ConversationScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   halves: { flex: 1, paddingHorizontal: 10, paddingBottom: TAB_BAR_CLEARANCE },
+  swapped: { flexDirection: 'column-reverse' },
 });
