@@ -20,10 +20,6 @@ function localWord(words: Word[], region: SpanishRegion): Word {
   return words.find(isLocal) ?? words[0];
 }
 
-function isSameEntry(a: DictionaryEntry, b: DictionaryEntry): boolean {
-  return a.headword === b.headword && a.partOfSpeech === b.partOfSpeech && a.article === b.article;
-}
-
 /** The half of the dictionary whose headwords are in one language. */
 export class Direction {
   private readonly index: WordIndex;
@@ -61,12 +57,14 @@ export class Direction {
   }
 
   private entriesFor(typed: string): DictionaryEntry[] {
-    return this.index
-      .readingsOf(typed)
-      .flatMap((reading) =>
-        entriesOf(this.index.usesOf(reading), this.language, this.falseFriends.get(reading.headword)),
-      )
-      .filter((entry, at, all) => all.findIndex((other) => isSameEntry(entry, other)) === at);
+    const shown = new Set<Meaning>();
+    return this.index.readingsOf(typed).flatMap((reading) => {
+      const uses = this.index.usesOf(reading);
+      // "esta" has an entry of its own, and that of "este" would only repeat it.
+      if (uses.every(({ meaning }) => shown.has(meaning))) return [];
+      uses.forEach(({ meaning }) => shown.add(meaning));
+      return entriesOf(uses, this.language, this.falseFriends.get(reading.headword));
+    });
   }
 
   private entriesAfterLeadIn(typed: string): DictionaryEntry[] {

@@ -2,10 +2,11 @@ import { otherLanguage } from '@lorito/contract';
 import type { DictionaryEntry, Language, WordSense } from '@lorito/contract';
 
 import { exampleWith } from './examples';
+import { parseNotes } from './parse';
 import type { InBothLanguages, Use } from './types';
 
 function sensesOf({ word, meaning }: Use, language: Language, labelled: boolean): WordSense[] {
-  const unshown = [...meaning.examples];
+  const { label, labelWarns, examples: unshown } = parseNotes(meaning.notes);
   return meaning.words[otherLanguage(language)].map((translation) => {
     const words = language === 'en' ? { en: word, es: translation } : { en: translation, es: word };
     const fitted = unshown.map((example) => exampleWith(example, words, meaning));
@@ -15,7 +16,7 @@ function sensesOf({ word, meaning }: Use, language: Language, labelled: boolean)
       translation: translation.text,
       gender: translation.gender,
       article: translation.article,
-      label: labelled || meaning.labelWarns ? meaning.label : undefined,
+      label: labelled || labelWarns ? label : undefined,
       // Whichever way one translates, what matters most is where the Spanish word has this meaning.
       regions: words.es.regions ?? translation.regions,
       example: fitted[shown],

@@ -1,14 +1,14 @@
 import type { Language } from '@lorito/contract';
 
-import { inflectEnglish } from './english/inflect';
-import { inflectSpanish } from './spanish/inflect';
+import { fixedEnglishLetters, inflectEnglish } from './english/inflect';
+import { fixedSpanishLetters, inflectSpanish } from './spanish/inflect';
 import { attachPronouns, detachPronouns } from './spanish/pronouns';
 import type { Grammar } from './types';
 
 export const GRAMMARS: Record<Language, Grammar> = {
   en: {
     inflect: inflectEnglish,
-    changesInitial: /^(be|go|eat|good|bad|well)( |$)/,
+    fixedLetters: fixedEnglishLetters,
     detachPronouns: () => [],
     attachPronouns: () => [],
     leadIns: [
@@ -18,7 +18,7 @@ export const GRAMMARS: Record<Language, Grammar> = {
   },
   es: {
     inflect: inflectSpanish,
-    changesInitial: /^(ser|ir|irse|oler)( |$)/,
+    fixedLetters: fixedSpanishLetters,
     detachPronouns,
     attachPronouns,
     leadIns: [

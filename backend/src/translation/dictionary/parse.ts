@@ -2,7 +2,7 @@ import { partOfSpeechSchema } from '@lorito/contract';
 import type { Language, PartOfSpeech, WordRegion } from '@lorito/contract';
 
 import { feminineOf } from './spanish/nouns';
-import type { InBothLanguages, Meaning, Word } from './types';
+import type { InBothLanguages, Meaning, Notes, Word } from './types';
 
 const GENDERS: Record<string, Pick<Word, 'gender' | 'article'>> = {
   m: { gender: 'masculine', article: 'el' },
@@ -29,6 +29,7 @@ const REGIONS: Record<string, WordRegion> = {
   uk: 'uk',
 };
 
+const LINE = /^([^|]+) \| ([^|]+) \| (.+)$/;
 const WORD = /^(.+?)(?::(\d))?(?: (m|f|f\/el|mf|m\+f|mpl|fpl))?(?: @(.+))?$/;
 
 function contentLines(file: string): string[] {
@@ -58,24 +59,24 @@ function parseWords(field: string): Word[] {
 }
 
 function parsePair(field: string, separator: string): InBothLanguages {
-  const at = field.indexOf(separator);
-  return { en: field.slice(0, at), es: field.slice(at + separator.length) };
+  const [en, es] = field.split(separator);
+  return { en, es };
+}
+
+export function parseNotes(notes: string): Notes {
+  const fields = notes.split(' | ');
+  const hasLabel = fields[0].includes(' / ');
+  return {
+    label: hasLabel ? parsePair(fields[0].replace(/^!/, ''), ' / ') : undefined,
+    labelWarns: notes.startsWith('!'),
+    examples: fields.slice(hasLabel ? 1 : 0).map((example) => parsePair(example, ' = ')),
+  };
 }
 
 function parseMeaning(line: string, partOfSpeech: PartOfSpeech | undefined): Meaning {
-  const fields = line.split(' | ');
-  const hasLabel = fields[2]?.includes(' / ');
-  const examples = fields.slice(hasLabel ? 3 : 2);
-  if (!partOfSpeech || examples.length === 0 || !examples.every((example) => example.includes(' = '))) {
-    throw new Error(`Malformed dictionary line: ${line}`);
-  }
-  return {
-    partOfSpeech,
-    words: { en: parseWords(fields[0]), es: parseWords(fields[1]) },
-    label: hasLabel ? parsePair(fields[2].replace(/^!/, ''), ' / ') : undefined,
-    labelWarns: fields[2].startsWith('!'),
-    examples: examples.map((example) => parsePair(example, ' = ')),
-  };
+  const fields = LINE.exec(line);
+  if (!partOfSpeech || !fields) throw new Error(`Malformed dictionary line: ${line}`);
+  return { partOfSpeech, words: { en: parseWords(fields[1]), es: parseWords(fields[2]) }, notes: fields[3] };
 }
 
 /** Reads a file of `words/`. The README beside the data gives the format. */

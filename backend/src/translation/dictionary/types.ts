@@ -14,6 +14,11 @@ export interface Word extends Pick<WordSense, 'gender' | 'article' | 'regions'> 
 export interface Meaning {
   partOfSpeech: PartOfSpeech;
   words: Record<Language, Word[]>;
+  /** The label and examples, as written. They are parsed only when shown, to keep start-up short. */
+  notes: string;
+}
+
+export interface Notes {
   label?: InBothLanguages;
   /** A label such as "vulgar" is shown even where there is no other meaning to tell this one from. */
   labelWarns: boolean;
@@ -24,13 +29,15 @@ export interface Meaning {
 export interface Use {
   word: Word;
   meaning: Meaning;
+  /** The meaning's place in the data. */
+  position: number;
 }
 
 export interface Grammar {
   /** Takes and gives lower case. The headword itself may be among the forms. */
   inflect(headword: string, partOfSpeech: PartOfSpeech): string[];
-  /** Headwords with a form that starts with another letter, as "went" does. */
-  changesInitial: RegExp;
+  /** How many first letters every form is sure to share with this one word. It may err low, never high. */
+  fixedLetters(word: string): number;
   /** The ways to read a folded word as a verb form with pronouns joined to it. */
   detachPronouns(word: string): { host: string; pronouns: string }[];
   /** Every rightly spelled form of the verb that ends in these pronouns. */

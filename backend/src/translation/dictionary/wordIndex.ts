@@ -13,6 +13,8 @@ export interface Reading {
   inflectedAs?: PartOfSpeech;
 }
 
+const LONGEST_SHELF_NAME = 4;
+
 function append<Value>(lists: Map<string, Value[]>, key: string, value: Value): void {
   const list = lists.get(key);
   if (list) list.push(value);
@@ -21,23 +23,25 @@ function append<Value>(lists: Map<string, Value[]>, key: string, value: Value): 
 
 /**
  * One language's headwords and their forms. Forms are made from headwords, never guessed from endings,
- * so none has a false lemma. They are made one initial at a time, on first need, to keep start-up short.
+ * so none has a false lemma. To keep start-up short, a headword waits on a shelf named by its first letters
+ * until a word that starts with them is asked for.
  */
 export class WordIndex {
   private readonly uses = new Map<string, Use[]>();
-  private readonly waitingByInitial = new Map<string, string[]>();
+  private readonly shelves = new Map<string, string[]>();
   private readonly readingsByFolded = new Map<string, Reading[]>();
   private readonly grammar: Grammar;
 
   constructor(meanings: Meaning[], language: Language) {
     this.grammar = GRAMMARS[language];
-    for (const meaning of meanings) {
-      for (const word of meaning.words[language])
-        append(this.uses, word.text.toLowerCase(), { word, meaning });
-    }
+    meanings.forEach((meaning, position) => {
+      for (const word of meaning.words[language]) {
+        append(this.uses, word.text.toLowerCase(), { word, meaning, position });
+      }
+    });
     for (const headword of this.uses.keys()) {
-      if (this.grammar.changesInitial.test(headword)) this.fileForms(headword);
-      else append(this.waitingByInitial, fold(headword[0]), headword);
+      const fixed = this.grammar.fixedLetters(headword.replace(/[ -].*/, ''));
+      append(this.shelves, fold(headword.slice(0, Math.min(fixed, LONGEST_SHELF_NAME))), headword);
     }
   }
 
@@ -53,14 +57,25 @@ export class WordIndex {
     const folded = fold(typed);
     const fits = ({ spelling }: Reading) => spelling === typed || lacksOnlyAccents(typed, spelling);
     const near = this.filedUnder(folded).filter(fits);
-    if (near.length === 0) return this.withPronouns(folded).filter(fits);
+    if (near.length === 0) return this.likeliestFirst(this.withPronouns(folded).filter(fits));
 
     const exact = near.filter(({ spelling }) => spelling === typed);
     // "ingles" is the plural of "ingle", but far more often it is "inglés" typed in a hurry.
     const headwords = (this.uses.has(typed) ? exact : near).filter(({ inflectedAs }) => !inflectedAs);
-    const forms = (exact.length > 0 ? exact : near).filter(({ inflectedAs }) => inflectedAs);
+    const forms = this.likeliestFirst(
+      (exact.length > 0 ? exact : near).filter(({ inflectedAs }) => inflectedAs),
+    );
     const leads = headwords.some((reading) => this.usesOf(reading)[0].word.rank === 1);
     return leads ? [...headwords, ...forms] : [...forms, ...headwords];
+  }
+
+  /** "books" is a noun before it is a verb, and "siento" is of "sentir", which the data lists before "sentar". */
+  private likeliestFirst(forms: Reading[]): Reading[] {
+    const isVerb = ({ inflectedAs }: Reading) => Number(inflectedAs === 'verb');
+    return forms.sort((a, b) => {
+      const [[first], [second]] = [this.usesOf(a), this.usesOf(b)];
+      return first.word.rank - second.word.rank || isVerb(a) - isVerb(b) || first.position - second.position;
+    });
   }
 
   private withPronouns(folded: string): Reading[] {
@@ -75,8 +90,11 @@ export class WordIndex {
   }
 
   private filedUnder(folded: string): Reading[] {
-    this.waitingByInitial.get(folded[0])?.forEach((headword) => this.fileForms(headword));
-    this.waitingByInitial.delete(folded[0]);
+    for (let length = 0; length <= LONGEST_SHELF_NAME; length++) {
+      const shelf = folded.slice(0, length);
+      this.shelves.get(shelf)?.forEach((headword) => this.fileForms(headword));
+      this.shelves.delete(shelf);
+    }
     return this.readingsByFolded.get(folded) ?? [];
   }
 

@@ -48,6 +48,13 @@ function compare(word: string): string[] {
   return COMPARATIVES.get(word) ?? (isRegular ? [...withEnding(word, 'er'), ...withEnding(word, 'est')] : []);
 }
 
+export function fixedEnglishLetters(word: string): number {
+  if (/^(?:be|go|eat|good|bad|well)$/.test(word)) return 0;
+  const isIrregular =
+    AUXILIARIES.has(word) || PAST_FORMS.has(word) || PLURALS.has(word) || COMPARATIVES.has(word);
+  return isIrregular ? 1 : Math.max(1, word.length - 2);
+}
+
 export function inflectEnglish(headword: string, partOfSpeech: PartOfSpeech): string[] {
   switch (partOfSpeech) {
     case 'verb': {

@@ -2,8 +2,8 @@ import { formTable, wordSet } from '../tables';
 
 /** Verbs that take no regular ending at all. */
 export const AUXILIARIES = formTable(`
-  be am is are was were been being, have has had having, can could cannot, could, may might, might, must,
-  shall, should, will, would, ought, used, there`);
+  be am is are was were been being, have has had having, can could cannot, may might, will would, must,
+  shall, should, ought`);
 
 export const PAST_FORMS = formTable(`
   arise arose arisen, awake awoke awoken, bear bore borne, beat beaten, become became, begin began begun,

@@ -2,7 +2,9 @@ import type { PartOfSpeech } from '@lorito/contract';
 
 import { formTable } from '../tables';
 import { conjugate, infinitiveOf } from './conjugate';
+import { isIrregular } from './irregularVerbs';
 import { agreeingForms, pluralsOf, superlativeOf } from './nouns';
+import { stemsOf } from './stems';
 
 /** Determiners, pronouns and numbers, with all their forms. Those not listed have one form. */
 const CLOSED_CLASS = formTable(`
@@ -30,6 +32,15 @@ function verbForms(headword: string): string[] {
   const rest = headword.slice(verb.length);
   const participles = headword === infinitive ? agreeingForms(participle) : [participle];
   return [infinitive, gerund, ...participles, ...commands, ...tenses].map((form) => form + rest);
+}
+
+export function fixedSpanishLetters(word: string): number {
+  if (!/[aeií]r(?:se)?$/.test(word)) return Math.max(0, word.length - 2);
+  const infinitive = infinitiveOf(word);
+  if (/^(?:ser|ir|oler|caber)$/.test(infinitive)) return 0;
+  const { plain, stressed } = stemsOf(infinitive);
+  const keepsStem = plain === stressed && (infinitive.endsWith('ar') || !isIrregular(infinitive));
+  return Math.max(1, keepsStem ? plain.length - 1 : plain.search(/[aeiou]+[^aeiou]*u?$/));
 }
 
 export function inflectSpanish(headword: string, partOfSpeech: PartOfSpeech): string[] {

@@ -156,6 +156,10 @@ const FAMILIES: [RegExp, Irregularities][] = [
   [/^pudrir$/, { participle: 'podrido' }],
 ];
 
+export function isIrregular(infinitive: string): boolean {
+  return FAMILIES.some(([pattern]) => pattern.test(infinitive));
+}
+
 export function irregularitiesOf(infinitive: string): Irregularities {
   const family = FAMILIES.find(([pattern]) => pattern.test(infinitive));
   if (!family) return {};

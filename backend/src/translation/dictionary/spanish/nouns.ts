@@ -2,7 +2,7 @@ import { formTable, wordSet } from '../tables';
 import { keepStress, withoutStressMark } from './stress';
 
 const PLURALS = formTable(`
-  carácter caracteres, régimen regímenes, club clubes clubs, sándwich sándwiches, álbum álbumes,
+  dios dioses, carácter caracteres, régimen regímenes, club clubes clubs, sándwich sándwiches, álbum álbumes,
   jersey jerséis, gay gais gays, whisky whiskies, fan fans, pin pins, menú menús, champú champús`);
 
 /** Adjectives whose ending suggests a feminine that they do not have. */

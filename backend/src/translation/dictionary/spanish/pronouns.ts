@@ -5,6 +5,9 @@ const PERSONS = ['me', 'te', 'se', 'nos', 'os'];
 const OBJECTS = ['lo', 'la', 'los', 'las', 'le', 'les'];
 const PRONOUNS = [...PERSONS, ...OBJECTS, ...PERSONS.flatMap((first) => OBJECTS.map((last) => first + last))];
 
+/** "Estela" is a name, not a command. */
+const TAKES_NO_OBJECT = /^(?:ser|estar|ir|haber)$/;
+
 export function detachPronouns(word: string): { host: string; pronouns: string }[] {
   return PRONOUNS.filter((pronouns) => word.endsWith(pronouns)).flatMap((pronouns) => {
     const host = word.slice(0, -pronouns.length);
@@ -29,6 +32,7 @@ export function attachPronouns(verb: string, pronouns: string): string[] {
   if (pronouns.startsWith('te')) fitting = [tu, nosotros];
   if (pronouns.startsWith('os')) fitting = [vosotros];
   if (pronouns === 'se') fitting = [usted, ustedes];
+  if (TAKES_NO_OBJECT.test(infinitive) && OBJECTS.includes(pronouns)) fitting = [];
   const lacksItsPronoun = verb !== infinitive && OBJECTS.includes(pronouns);
   return lacksItsPronoun ? [] : [infinitive, gerund, ...fitting].map((host) => join(host, pronouns));
 }
