@@ -4,7 +4,10 @@ import { Root } from '@/navigation/Root';
 import { provideServices } from '@/services';
 import { backendAddress } from '@/services/backend/address';
 import { createDiagnosticsSender } from '@/services/backend/diagnostics';
+import { createHttpPhotoTranslator } from '@/services/backend/photoTranslator';
 import { createHttpTranslator } from '@/services/backend/translator';
+import { deviceCamera } from '@/services/camera/camera';
+import { devicePhotoEditor } from '@/services/camera/devicePhotoEditor';
 import { deviceClipboard } from '@/services/device/clipboard';
 import { onCrash } from '@/services/device/crashes';
 import { deviceHaptics } from '@/services/device/haptics';
@@ -28,6 +31,7 @@ const database = createDatabase(openConnection);
 
 provideServices({
   translator: createHttpTranslator(backend),
+  photoTranslator: createHttpPhotoTranslator(backend),
   diagnostics: createDiagnosticsSender(backend),
   build: { version, backend },
 
@@ -40,6 +44,9 @@ provideServices({
 
   recogniser: createRecogniser(),
   synthesiser: deviceSynthesiser,
+
+  camera: deviceCamera,
+  photoEditor: devicePhotoEditor,
 
   clipboard: deviceClipboard,
   haptics: deviceHaptics,

@@ -6,6 +6,8 @@ const fixedColors = {
   onBrand: '#FFFFFF',
   /** Controls that float over the camera or a photo. */
   glass: 'rgba(0, 0, 0, 0.6)',
+  /** Behind the camera or a photo. */
+  stage: '#33241A',
   scrim: 'rgba(24, 16, 10, 0.55)',
 };
 

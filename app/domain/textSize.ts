@@ -27,3 +27,32 @@ export function posterSize(text: string, width: number, height: number): TextSiz
   );
   return sized(Math.floor(Math.max(POSTER.smallest, Math.min(POSTER.largest, byWord, byArea))));
 }
+
+/** Nunito Bold's widths in ems, with a little to spare. */
+function paintedWidth(word: string): number {
+  const capitals = word.replace(/[^A-ZÁÉÍÓÚÑmw]/g, '').length;
+  return 0.53 * word.length + 0.19 * capitals;
+}
+
+function linesNeeded(widths: number[], lineWidth: number): number {
+  const space = 0.28;
+  let lines = 0;
+  let used = Infinity;
+  for (const width of widths) {
+    const fits = used + space + width <= lineWidth;
+    used = fits ? used + space + width : width;
+    if (!fits) lines += 1;
+  }
+  return lines;
+}
+
+/** The original's size where the translation fits its box at that, and otherwise as large as does. */
+export function paintedSize(text: string, box: { width: number; height: number }, lines: number): TextSize {
+  const leading = 1.15;
+  const widths = text.split(/\s+/).map(paintedWidth);
+  let fontSize = Math.min(box.height / lines / leading, box.width / Math.max(...widths));
+  while (linesNeeded(widths, box.width / fontSize) * fontSize * leading > box.height + 0.01) fontSize *= 0.94;
+  // Android throws on a font size of 0.
+  fontSize = Math.max(1, fontSize || 0);
+  return { fontSize, lineHeight: fontSize * leading };
+}

@@ -6,8 +6,10 @@ import { AboutScreen } from '@/screens/about/AboutScreen';
 import { CameraScreen } from '@/screens/camera/CameraScreen';
 import { ConversationScreen } from '@/screens/conversation/ConversationScreen';
 import { ConversationRecordScreen } from '@/screens/conversationRecord/ConversationRecordScreen';
+import { CropScreen } from '@/screens/crop/CropScreen';
 import { DetailScreen } from '@/screens/detail/DetailScreen';
 import { HistoryScreen } from '@/screens/history/HistoryScreen';
+import { PhotoScreen } from '@/screens/photo/PhotoScreen';
 import { PhrasebookScreen } from '@/screens/phrasebook/PhrasebookScreen';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 import { TranslateScreen } from '@/screens/translate/TranslateScreen';
@@ -38,6 +40,11 @@ export function Navigator(): ReactElement {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={Tabs} />
+      {/* Dragging a photo or its crop must not swipe the screen away. */}
+      <Stack.Group screenOptions={{ gestureEnabled: false }}>
+        <Stack.Screen name="Crop" component={CropScreen} />
+        <Stack.Screen name="Photo" component={PhotoScreen} />
+      </Stack.Group>
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen name="About" component={AboutScreen} />
       <Stack.Screen name="Phrasebook" component={PhrasebookScreen} />

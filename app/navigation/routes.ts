@@ -10,6 +10,8 @@ export type TabParams = {
 
 export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
+  Crop: undefined;
+  Photo: undefined;
   Settings: undefined;
   About: undefined;
   Phrasebook: undefined;
@@ -33,6 +35,8 @@ export const linking: LinkingOptions<StackParams> = {
       Tabs: {
         screens: { Translate: '', Camera: 'camera', Conversation: 'conversation', History: 'history' },
       },
+      Crop: 'camera/crop',
+      Photo: 'camera/photo',
       Settings: 'settings',
       About: 'about',
       Phrasebook: 'phrasebook',

@@ -1,6 +1,9 @@
 import type { AsyncStorageStatic } from '@react-native-async-storage/async-storage';
 import type { DiagnosticsSender } from './backend/diagnostics';
+import type { PhotoTranslator } from './backend/photoTranslator';
 import type { Translator } from './backend/translator';
+import type { Camera } from './camera/camera';
+import type { PhotoEditor } from './camera/photoEditor';
 import type { Clipboard } from './device/clipboard';
 import type { Haptics } from './device/haptics';
 import type { Network } from './device/network';
@@ -16,6 +19,7 @@ import type { Synthesiser } from './voice/synthesiser';
 /** Everything outside the app's own memory. App.tsx provides the real ones. */
 export interface Services {
   translator: Translator;
+  photoTranslator: PhotoTranslator;
   diagnostics: DiagnosticsSender;
   build: { version: string; backend: string };
 
@@ -28,6 +32,9 @@ export interface Services {
 
   recogniser: Recogniser;
   synthesiser: Synthesiser;
+
+  camera: Camera;
+  photoEditor: PhotoEditor;
 
   clipboard: Clipboard;
   haptics: Haptics;

@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import { services } from '@/services';
 import { endAbandonedConversations } from './conversationVisit';
 import { purgeLeftovers } from './deletion';
 import { watchDevice } from './device';
@@ -19,4 +20,5 @@ export async function startApp(): Promise<void> {
   void startDiagnostics();
   void purgeLeftovers();
   endAbandonedConversations();
+  services().photoEditor.discardLeftovers();
 }

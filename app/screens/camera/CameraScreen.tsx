@@ -1,9 +1,14 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { Header } from '@/components/ui/Header';
-import { Screen } from '@/components/ui/Screen';
-import { commonWording } from '@/constants/wording/common';
-import { useWording } from '@/hooks/useWording';
+import { CameraTrouble } from '@/components/camera/CameraTrouble';
+import { DarkStage } from '@/components/camera/DarkStage';
+import { Viewfinder } from '@/components/camera/Viewfinder';
+import { useCameraAccess } from '@/hooks/useCameraAccess';
 
 export function CameraScreen(): ReactElement {
-  return <Screen header={<Header title={useWording(commonWording).tabs.Camera} />} />;
+  const { access, onPreviewFailed } = useCameraAccess();
+  // A camera left mounted behind another screen stays on, and comes back black.
+  const focused = useIsFocused();
+  if (access && access !== 'granted') return <CameraTrouble cause={access} />;
+  return <DarkStage>{access && focused && <Viewfinder onFailed={onPreviewFailed} />}</DarkStage>;
 }

@@ -5,6 +5,7 @@ import { createDatabase } from '@/services/storage/database';
 import { createHistoryRepository } from '@/services/storage/history';
 import { createTrash } from '@/services/storage/trash';
 import { startApp } from '@/stores/startup';
+import { FakeCamera, FakePhotoEditor, FakePhotoTranslator } from './camera';
 import { FakeClipboard, FakeNetwork, FakePreferences, FakeSystem, FakeWakeLock } from './device';
 import { FakeThumbnails } from './files';
 import { FakeRecogniser } from './recogniser';
@@ -17,6 +18,7 @@ async function createFakes() {
   const database = createDatabase(async () => sqlite);
   return {
     translator: new FakeTranslator(),
+    photoTranslator: new FakePhotoTranslator(),
     diagnostics: { send: jest.fn(async () => true) },
     build: { version: '1.2.3', backend: 'https://lorito.example' },
 
@@ -30,6 +32,9 @@ async function createFakes() {
 
     recogniser: new FakeRecogniser(),
     synthesiser: new FakeSynthesiser(),
+
+    camera: new FakeCamera(),
+    photoEditor: new FakePhotoEditor(),
 
     clipboard: new FakeClipboard(),
     haptics: { tap: jest.fn() },

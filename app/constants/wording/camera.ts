@@ -1,0 +1,113 @@
+import { defineWording } from './define';
+
+export const cameraWording = defineWording({
+  en: {
+    hint: 'Point at a sign, menu or label',
+    shutter: 'Take photo',
+    importPhoto: 'Import photo',
+    torch: 'Torch',
+    systemCamera: 'Open the camera app',
+    trouble: {
+      denied: {
+        title: 'Lorito can’t use the camera',
+        hint: 'Allow it in Settings to translate signs and menus, or import a photo that you already have.',
+      },
+      absent: {
+        title: 'The camera didn’t start',
+        hint: 'This device may have none, or another app is using it. You can still import a photo.',
+      },
+      insecure: {
+        title: 'The live camera needs HTTPS',
+        hint: 'Browsers keep it from pages on plain HTTP. You can still take or import a photo.',
+      },
+    },
+    notTaken: 'Couldn’t take the photo – try again',
+    notAPicture: 'Couldn’t open that file – choose a JPEG, PNG or WebP photo',
+    notPrepared: 'Couldn’t prepare the photo – try a smaller part of it',
+
+    cropTitle: 'Choose the text',
+    cropHint: 'Drag the corners, or keep the whole photo',
+    edges: { left: 'Left edge', top: 'Top edge', right: 'Right edge', bottom: 'Bottom edge' },
+    rotate: 'Rotate',
+    retake: 'Retake',
+    translate: 'Translate',
+    crop: 'Crop',
+
+    photo: 'Your photo',
+    show: 'Show on the photo',
+    original: 'Original',
+    translated: 'Translated',
+    zoomIn: 'Zoom in',
+    zoomOut: 'Zoom out',
+    reading: 'Reading your photo…',
+    noText: 'No text found – try closer or better light',
+    kept: 'Your photo is kept.',
+    blocks: (count: number) => (count === 1 ? '1 block' : `${count} blocks`),
+    turnedRound: {
+      en: 'This photo is in English, so it’s translated to Spanish',
+      es: 'This photo is in Spanish, so it’s translated to English',
+    },
+    copyOriginal: 'Copy original',
+    translateAll: 'Translate all',
+    save: 'Save',
+    saved: 'Saved',
+    savedToHistory: 'Saved to History',
+  },
+  es: {
+    hint: 'Apunta a un letrero, menú o etiqueta',
+    shutter: 'Tomar foto',
+    importPhoto: 'Importar foto',
+    torch: 'Linterna',
+    systemCamera: 'Abrir la app de cámara',
+    trouble: {
+      denied: {
+        title: 'Lorito no puede usar la cámara',
+        hint: 'Permítela en Ajustes para traducir letreros y menús, o importa una foto que ya tengas.',
+      },
+      absent: {
+        title: 'La cámara no se inició',
+        hint: 'Puede que este dispositivo no tenga, o que otra app la esté usando. Aún puedes importar una foto.',
+      },
+      insecure: {
+        title: 'La cámara en vivo necesita HTTPS',
+        hint: 'Los navegadores no la permiten en páginas HTTP. Aún puedes tomar o importar una foto.',
+      },
+    },
+    notTaken: 'No se pudo tomar la foto: inténtalo de nuevo',
+    notAPicture: 'No se pudo abrir ese archivo: elige una foto JPEG, PNG o WebP',
+    notPrepared: 'No se pudo preparar la foto: prueba con una parte más pequeña',
+
+    cropTitle: 'Elige el texto',
+    cropHint: 'Arrastra las esquinas o usa toda la foto',
+    edges: {
+      left: 'Borde izquierdo',
+      top: 'Borde superior',
+      right: 'Borde derecho',
+      bottom: 'Borde inferior',
+    },
+    rotate: 'Girar',
+    retake: 'Repetir',
+    translate: 'Traducir',
+    crop: 'Recortar',
+
+    photo: 'Tu foto',
+    show: 'Mostrar en la foto',
+    original: 'Original',
+    translated: 'Traducido',
+    zoomIn: 'Acercar',
+    zoomOut: 'Alejar',
+    reading: 'Leyendo tu foto…',
+    noText: 'No se encontró texto – prueba más cerca o con mejor luz',
+    kept: 'Tu foto sigue aquí.',
+    blocks: (count: number) => (count === 1 ? '1 bloque' : `${count} bloques`),
+    turnedRound: {
+      en: 'La foto está en inglés, así que se tradujo al español',
+      es: 'La foto está en español, así que se tradujo al inglés',
+    },
+    copyOriginal: 'Copiar original',
+    translateAll: 'Traducir todo',
+    save: 'Guardar',
+    saved: 'Guardado',
+    savedToHistory: 'Guardado en el historial',
+  },
+});

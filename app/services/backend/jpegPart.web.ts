@@ -1,0 +1,3 @@
+export async function jpegPart(uri: string): Promise<Blob> {
+  return (await fetch(uri)).blob();
+}

@@ -1,0 +1,120 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { BatchQueue } from '../../src/engines/translation/batch-queue';
+import { Scheduler } from '../../src/engines/translation/scheduler';
+
+const sentence = (mark, length = 20) => Array(length).fill(mark);
+const greedy = (...sources) => ({ search: 'greedy', sources });
+const settle = () => new Promise(setImmediate);
+
+/** One worker that echoes its batch, when the test lets it. */
+function pausedPool() {
+  const batches = [];
+  let free = Promise.resolve();
+  const turn = (job, signal) =>
+    new Promise((resolve) =>
+      batches.push({
+        ...job,
+        signal,
+        finish: () => resolve(job.sources.map((ids) => [{ ids, finished: true }])),
+      }),
+    );
+  return {
+    batches,
+    idleWorkers: 0,
+    withWorker: (use) => (free = free.then(() => use(turn))),
+    async finishAll() {
+      await settle();
+      for (const batch of batches) {
+        batch.finish();
+        await settle();
+      }
+    },
+  };
+}
+
+test('every request gets its own sentences back, in order', async () => {
+  const requests = fc.array(
+    fc.tuple(
+      fc.constantFrom('greedy', 'beam'),
+      fc.array(fc.integer({ min: 1, max: 128 }), { maxLength: 30 }),
+    ),
+  );
+  await fc.assert(
+    fc.asyncProperty(requests, async (shapes) => {
+      const pool = pausedPool();
+      const scheduler = new Scheduler(pool, 10_000);
+      const jobs = shapes.map(([search, lengths], request) => ({
+        search,
+        sources: lengths.map((length, index) => sentence(100 * request + index, length)),
+      }));
+      const results = Promise.all(jobs.map((job) => scheduler.run(job)));
+      await pool.finishAll();
+      expect((await results).map((result) => result.map(([{ ids }]) => ids))).toEqual(
+        jobs.map(({ sources }) => sources),
+      );
+    }),
+    { seed: 1, numRuns: 50 },
+  );
+});
+
+test('a typed sentence overtakes what is left of a long text', async () => {
+  const pool = pausedPool();
+  const scheduler = new Scheduler(pool, 10_000);
+  scheduler.run(greedy(...Array(100).fill(sentence(1))));
+  await settle();
+  scheduler.run(greedy(sentence(2)));
+  await pool.finishAll();
+  expect(pool.batches.length).toBeGreaterThan(4);
+  expect(pool.batches[1].sources).toContainEqual(sentence(2));
+});
+
+test('a long text is not overtaken for ever', () => {
+  const queue = new BatchQueue();
+  queue.add(
+    Array.from({ length: 100 }, () => ({ search: 'greedy', ids: sentence(1) })),
+    0,
+  );
+  queue.add([{ search: 'greedy', ids: sentence(2) }], 60_000);
+  expect(queue.take(1)[0].ids).toEqual(sentence(1));
+});
+
+test('a cancelled request stops its batch and starts no other', async () => {
+  const pool = pausedPool();
+  const scheduler = new Scheduler(pool, 10_000);
+  const cancel = new AbortController();
+  const request = scheduler.run(greedy(...Array(100).fill(sentence(1))), cancel.signal);
+  await settle();
+  cancel.abort('gone');
+  await expect(request).rejects.toBe('gone');
+  await pool.finishAll();
+  expect(pool.batches.map(({ signal }) => signal.aborted)).toEqual([true]);
+  expect(scheduler.waiting).toBe(0);
+});
+
+test('a batch goes on while another request still wants it', async () => {
+  const pool = pausedPool();
+  const scheduler = new Scheduler(pool, 10_000);
+  const cancel = new AbortController();
+  const [leaving, staying] = [
+    scheduler.run(greedy(sentence(1)), cancel.signal),
+    scheduler.run(greedy(sentence(2))),
+  ];
+  await settle();
+  cancel.abort('gone');
+  await expect(leaving).rejects.toBe('gone');
+  await pool.finishAll();
+  expect(pool.batches.map(({ signal }) => signal.aborted)).toEqual([false]);
+  expect((await staying)[0][0].ids).toEqual(sentence(2));
+});
+
+test('a full queue refuses at once', async () => {
+  const scheduler = new Scheduler(pausedPool(), 50);
+  scheduler.run(greedy(...Array(100).fill(sentence(1))));
+  await expect(scheduler.run(greedy(sentence(2)))).rejects.toMatchObject({ code: 'busy' });
+});
+
+test('with no worker to be had, requests fail and do not hang', async () => {
+  const scheduler = new Scheduler({ idleWorkers: 0, withWorker: () => Promise.reject('no worker') }, 1_000);
+  await expect(scheduler.run(greedy(...Array(100).fill(sentence(1))))).rejects.toBe('no worker');
+});
