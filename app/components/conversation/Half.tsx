@@ -8,6 +8,7 @@ import type { Side } from '@/domain/history';
 import { useShortScreen } from '@/hooks/useShortScreen';
 import { themedStyles } from '@/hooks/useTheme';
 import { useTurnEditor } from '@/hooks/useTurnEditor';
+import { useConversation } from '@/stores/conversation';
 import { HalfControls } from './HalfControls';
 import { HalfTranscript } from './HalfTranscript';
 import { TurnSheet } from './TurnSheet';
@@ -17,23 +18,26 @@ export function Half({ language, side }: { language: Language; side: Side }): Re
   const styles = useStyles();
   const editor = useTurnEditor(language);
   const name = commonWording[language].languages[language];
-  const paddingTop = useShortScreen() ? spacing.small : spacing.gap;
+  const underWay = useConversation(({ turns }) => turns.length > 0);
+  const cramped = useShortScreen() && underWay;
   return (
     <View
       role="region"
       aria-label={name}
       {...languageProps(language)}
-      style={[styles.half, styles[language], side === 'top' && styles.turned, { paddingTop }]}
+      style={[styles.half, styles[language], side === 'top' && styles.turned]}
     >
-      <AppText
-        variant="captionStrong"
-        color={`${language}Ink`}
-        language={language}
-        maxFontSizeMultiplier={1.3}
-        style={styles.name}
-      >
-        {name}
-      </AppText>
+      {!cramped && (
+        <AppText
+          variant="captionStrong"
+          color={`${language}Ink`}
+          language={language}
+          maxFontSizeMultiplier={1.3}
+          style={styles.name}
+        >
+          {name}
+        </AppText>
+      )}
       <HalfTranscript language={language} onCorrect={editor.open} />
       <HalfControls language={language} onType={() => editor.open('new')} />
       <TurnSheet language={language} editor={editor} />
@@ -46,5 +50,10 @@ const useStyles = themedStyles((colors) => ({
   en: { backgroundColor: colors.enSurface },
   es: { backgroundColor: colors.esSurface },
   turned: { transform: [{ rotate: '180deg' }] },
-  name: { paddingHorizontal: spacing.margin, marginBottom: -spacing.tiny, zIndex: 1 },
+  name: {
+    paddingTop: spacing.gap,
+    paddingHorizontal: spacing.margin,
+    marginBottom: -spacing.tiny,
+    zIndex: 1,
+  },
 }));
