@@ -2,7 +2,10 @@ import { services } from '@/services';
 import { leaveListening, useListening } from './listening';
 
 async function readPermission(): Promise<void> {
-  const locked = await services().recogniser.isRefused();
+  const permission = await services().recogniser.permission();
+  // A browser whose question was dismissed refuses the recogniser, yet records no answer.
+  if (permission === 'undetermined') return;
+  const locked = permission === 'denied';
   useListening.setState(({ trouble }) => ({
     locked,
     trouble: trouble?.problem === 'denied' && !locked ? null : trouble,

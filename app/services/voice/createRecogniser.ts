@@ -59,7 +59,7 @@ export function createRecogniser(): Recogniser {
   let packs: Promise<string[]> | undefined;
 
   return {
-    isRefused: async () => (await engine.getPermissionsAsync()).status === 'denied',
+    permission: async () => (await engine.getPermissionsAsync()).status,
     askPermission,
 
     async prepare(region) {

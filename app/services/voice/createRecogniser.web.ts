@@ -30,7 +30,11 @@ export function createRecogniser(): Recogniser {
   let run: ExpoWebSpeechRecognition | undefined;
 
   return {
-    isRefused: async () => isSecureContext && (await permissionStatus())?.state === 'denied',
+    async permission() {
+      const state = (await permissionStatus())?.state ?? 'prompt';
+      // Over plain HTTP a browser says "denied", though no setting would help.
+      return state === 'prompt' || !isSecureContext ? 'undetermined' : state;
+    },
 
     async askPermission() {
       if (!ExpoWebSpeechRecognition || (await permissionStatus())?.state !== 'prompt') return;

@@ -8,9 +8,11 @@ export interface RecognitionListener {
   onLevel: (level: number) => void;
 }
 
+export type MicPermission = 'granted' | 'denied' | 'undetermined';
+
 export interface Recogniser {
-  /** Whether the user has refused the microphone. Shows no dialog. */
-  isRefused(): Promise<boolean>;
+  /** Shows no dialog. */
+  permission(): Promise<MicPermission>;
   /** Shows the system's dialog, if it has one left to show. */
   askPermission(): Promise<unknown>;
   /** Only in a browser, where a permission can change while the app stays in view. */

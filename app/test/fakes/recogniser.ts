@@ -1,7 +1,7 @@
 import { systemModes } from '@/domain/listening/modes';
 import type { EngineEvent, ListeningProblem, Preparation, RecognitionMode } from '@/domain/listening/types';
 import type { Region } from '@/domain/locales';
-import type { Recogniser, RecognitionListener } from '@/services/voice/recogniser';
+import type { MicPermission, Recogniser, RecognitionListener } from '@/services/voice/recogniser';
 
 export class FakeRecogniser implements Recogniser {
   refused = false;
@@ -10,7 +10,7 @@ export class FakeRecogniser implements Recogniser {
   runs: RecognitionMode[] = [];
   private listener?: RecognitionListener;
 
-  isRefused = async () => this.refused;
+  permission = async (): Promise<MicPermission> => (this.refused ? 'denied' : 'granted');
   askPermission = jest.fn(async () => undefined);
 
   async prepare(region: Region): Promise<Preparation> {

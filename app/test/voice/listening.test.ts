@@ -209,6 +209,16 @@ describe('language packs', () => {
   });
 });
 
+test('a refusal stands until the permission is really granted', async () => {
+  recogniser.permission = async () => 'undetermined';
+  await press();
+  recogniser.fail('denied');
+  await pass();
+  fakes.system.setForeground(true);
+  await pass();
+  expect([problem(), useListening.getState().locked]).toEqual(['denied', true]);
+});
+
 test('an engine that never starts is given up on', async () => {
   recogniser.start = jest.fn();
   await press();
