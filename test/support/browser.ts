@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
 import { chromium } from '@playwright/test';
+import { installBrowser } from './install-browser';
 
 const COMMANDS = ['chromium', 'google-chrome', 'google-chrome-stable', 'microsoft-edge', 'chromium-browser'];
 const MAC_APPS = ['Google Chrome', 'Chromium', 'Microsoft Edge'];
@@ -21,5 +22,6 @@ function usualPlaces() {
 
 /** The path of a Chromium to test in. */
 export async function findBrowser() {
-  return process.env.CHROME_PATH ?? usualPlaces().find(existsSync);
+  // Kept in the environment, so that Playwright's workers need not look again.
+  return (process.env.CHROME_PATH ||= usualPlaces().find(existsSync) ?? (await installBrowser()));
 }
