@@ -12,9 +12,14 @@ function sized(fontSize: number): TextSize {
   return { fontSize, lineHeight: Math.round(fontSize * LINE_HEIGHT) };
 }
 
+/** True for a result that runs off a phone's screen. */
+export function isLongResult(text: string): boolean {
+  return text.length > 300;
+}
+
 /** A result is large while it is short, and steps down as it grows. */
 export function resultSize(text: string): TextSize {
-  if (text.length > 300) return sized(18);
+  if (isLongResult(text)) return sized(18);
   return sized(text.length > 110 ? 21 : 25);
 }
 

@@ -4,13 +4,14 @@ import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
 import { TextButton } from '@/components/ui/TextButton';
-import { opacity, radius, spacing } from '@/constants/theme';
+import { radius, spacing } from '@/constants/theme';
 import { commonWording } from '@/constants/wording/common';
 import { failureWording } from '@/constants/wording/failures';
 import { translateWording } from '@/constants/wording/translate';
 import { useBackTranslation } from '@/hooks/useBackTranslation';
 import { themedStyles } from '@/hooks/useTheme';
 import { useWording } from '@/hooks/useWording';
+import { Dimmable } from './Dimmable';
 import type { ResultProps } from './resultProps';
 
 /** "Check it in English": the result translated back, for someone who cannot read it. */
@@ -23,14 +24,14 @@ export function BackCheck({ result, current }: ResultProps): ReactElement {
 
   if (back?.status === 'success') {
     return (
-      <View role="note" style={[styles.answer, styles.panel, !current && styles.dimmed]}>
+      <Dimmable current={current} style={[styles.answer, styles.panel]}>
         <AppText variant="small" color="quiet">
           {words.backIn[result.sourceLang]}
         </AppText>
         <AppText selectable language={result.sourceLang}>
           {back.value.targetText}
         </AppText>
-      </View>
+      </Dimmable>
     );
   }
   if (back?.status === 'error' && current) {
@@ -61,5 +62,4 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: radius.small,
     backgroundColor: colors.card,
   },
-  dimmed: { opacity: opacity.dimmed },
 }));

@@ -10,13 +10,15 @@ import { commonWording } from '@/constants/wording/common';
 import { failureWording } from '@/constants/wording/failures';
 import { translateWording } from '@/constants/wording/translate';
 import type { FailureCode } from '@/domain/failures';
+import { useShortScreen } from '@/hooks/useShortScreen';
 import { useTypingRoom } from '@/hooks/useTypingRoom';
 import { useWording } from '@/hooks/useWording';
 import { retryInput, useTranslate } from '@/stores/translate';
 
 export function OfflineState(): ReactElement {
   const words = useWording(translateWording);
-  if (useTypingRoom().cramped) {
+  const short = useShortScreen();
+  if (useTypingRoom().cramped || short) {
     return (
       <>
         <Banner tone="info" icon={WifiOff} message={words.offlineTitle} />

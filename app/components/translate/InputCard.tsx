@@ -93,7 +93,7 @@ export function InputCard({ onTypingChange }: { onTypingChange: (typing: boolean
           onFocus={() => onTypingChange(true)}
           onBlur={() => onTypingChange(false)}
           style={[
-            { minHeight: lineHeight * 2, maxHeight: lineHeight * inputLines },
+            { minHeight: lineHeight * inputLines.least, maxHeight: lineHeight * inputLines.most },
             !empty && styles.besideClear,
           ]}
         />

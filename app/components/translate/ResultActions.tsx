@@ -37,6 +37,6 @@ export function ResultActions({ result, current }: ResultProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', justifyContent: 'space-between' },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.small, justifyContent: 'space-between' },
   group: { flexDirection: 'row', gap: spacing.small },
 });

@@ -6,15 +6,16 @@ import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { SpokenText } from '@/components/voice/SpokenText';
-import { opacity, radius, spacing } from '@/constants/theme';
+import { radius, sizes, spacing } from '@/constants/theme';
 import { commonWording } from '@/constants/wording/common';
 import { translateWording } from '@/constants/wording/translate';
-import { resultSize } from '@/domain/textSize';
+import { isLongResult, resultSize } from '@/domain/textSize';
 import { themedStyles, useColors } from '@/hooks/useTheme';
 import { useWording } from '@/hooks/useWording';
 import { useSettings } from '@/stores/settings';
 import { chooseFormality, useTranslate } from '@/stores/translate';
 import { BackCheck } from './BackCheck';
+import { Dimmable } from './Dimmable';
 import { ResultActions } from './ResultActions';
 import type { ResultProps } from './resultProps';
 
@@ -59,6 +60,24 @@ export function ResultCard({ result, current }: ResultProps): ReactElement {
   const styles = useStyles();
   const words = useWording(translateWording);
   const formality = useSettings((settings) => settings.formality);
+  // A long text goes last, or its warnings and actions would be screens away.
+  const long = isLongResult(result.targetText);
+  const text = (
+    <Dimmable
+      current={current}
+      role="status"
+      aria-busy={!current}
+      style={long ? styles.belowActions : styles.aboveActions}
+    >
+      <SpokenText
+        text={result.targetText}
+        language={result.targetLang}
+        variant={long ? 'body' : 'result'}
+        selectable
+        style={resultSize(result.targetText)}
+      />
+    </Dimmable>
+  );
   return (
     <Card tone="peach" role="region" aria-label={words.translation} style={styles.card}>
       <Heading>
@@ -72,30 +91,31 @@ export function ResultCard({ result, current }: ResultProps): ReactElement {
           />
         )}
       </Heading>
-      <View style={[styles.text, !current && styles.dimmed]}>
-        <View role="status" aria-busy={!current}>
-          <SpokenText
-            text={result.targetText}
-            language={result.targetLang}
-            variant="result"
-            selectable
-            style={resultSize(result.targetText)}
-          />
-        </View>
-        <Warnings warnings={result.warnings} />
-      </View>
+      {!long && text}
+      {result.warnings.length > 0 && (
+        <Dimmable current={current} style={styles.aboveActions}>
+          <Warnings warnings={result.warnings} />
+        </Dimmable>
+      )}
       {!result.entries?.length && <BackCheck result={result} current={current} />}
       <ResultActions result={result} current={current} />
+      {long && text}
     </Card>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
   card: { paddingTop: spacing.small },
-  heading: { minHeight: 44, flexDirection: 'row', alignItems: 'center', gap: spacing.small },
+  heading: {
+    minHeight: sizes.touch,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.small,
+  },
   progress: { flex: 1, alignItems: 'flex-start' },
-  text: { gap: spacing.small, paddingBottom: spacing.gap },
-  dimmed: { opacity: opacity.dimmed },
+  aboveActions: { paddingBottom: spacing.gap },
+  belowActions: { paddingTop: spacing.margin },
   line: { height: 20, marginVertical: 6, borderRadius: radius.round, backgroundColor: colors.deepPeach },
   shortLine: { width: '55%' },
 }));

@@ -1,6 +1,7 @@
 import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { spacing, TAB_BAR_CLEARANCE } from '@/constants/theme';
+import { useClearOfTabParrot } from '@/hooks/useClearOfTabParrot';
 import { useTypingRoom } from '@/hooks/useTypingRoom';
 
 interface TypingScrollerProps {
@@ -16,14 +17,15 @@ interface TypingScrollerProps {
 export function TypingScroller({ header, bar, typing, children }: TypingScrollerProps): ReactElement {
   const { keyboardHeight, cramped, tight } = useTypingRoom();
   const scroller = useRef<ScrollView>(null);
-  const [viewHeight, setViewHeight] = useState(0);
+  const { height, scrollerProps } = useClearOfTabParrot();
   const [headerHeight, setHeaderHeight] = useState(0);
   const [barHeight, setBarHeight] = useState(0);
   const hidden = cramped ? headerHeight + (tight ? barHeight : 0) : 0;
 
   useEffect(() => {
-    if (typing && hidden > 0) scroller.current?.scrollTo({ y: hidden });
-  }, [typing, hidden]);
+    // Not animated, since a browser abandons a smooth scroll at the first keystroke.
+    if (typing && hidden > 0) scroller.current?.scrollTo({ y: hidden, animated: false });
+  }, [typing, hidden, height]);
 
   useEffect(() => {
     if (!cramped) scroller.current?.scrollTo({ y: 0 });
@@ -34,11 +36,11 @@ export function TypingScroller({ header, bar, typing, children }: TypingScroller
       ref={scroller}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="interactive"
-      onLayout={({ nativeEvent }) => setViewHeight(nativeEvent.layout.height)}
+      {...scrollerProps}
       contentContainerStyle={[
         styles.content,
         { paddingBottom: Math.max(TAB_BAR_CLEARANCE, keyboardHeight) },
-        cramped && { minHeight: viewHeight + hidden },
+        cramped && { minHeight: height + hidden },
       ]}
     >
       <View onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}>{header}</View>

@@ -5,11 +5,12 @@ import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
 import { Card, Divider } from '@/components/ui/Card';
 import { SpeakButton } from '@/components/voice/SpeakButton';
-import { opacity, radius, sizes, spacing } from '@/constants/theme';
+import { radius, sizes, spacing } from '@/constants/theme';
 import { dictionaryWording } from '@/constants/wording/dictionary';
 import { themedStyles } from '@/hooks/useTheme';
 import { useWording } from '@/hooks/useWording';
 import { useDevice } from '@/stores/device';
+import { Dimmable } from './Dimmable';
 import type { ResultProps } from './resultProps';
 
 interface PartProps {
@@ -106,17 +107,16 @@ export function WordCard({ result, current }: ResultProps): ReactElement | null 
   const words = useWording(dictionaryWording);
   if (!result.entries?.length) return null;
   return (
-    <View role="region" aria-label={words.title} style={[styles.entries, !current && styles.dimmed]}>
+    <Dimmable current={current} role="region" aria-label={words.title} style={styles.entries}>
       {result.entries.map((entry, index) => (
         <Entry key={index} entry={entry} source={result.sourceLang} current={current} />
       ))}
-    </View>
+    </Dimmable>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
   entries: { gap: spacing.gap },
-  dimmed: { opacity: opacity.dimmed },
   entry: { paddingVertical: 2 },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6, rowGap: 2 },
   headword: { paddingVertical: 11, columnGap: 10 },

@@ -4,6 +4,7 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '@/components/ui/AppText';
+import { Chip } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
 import { Motion } from '@/components/ui/Motion';
 import { Overlay } from '@/components/ui/Overlay';
@@ -36,12 +37,7 @@ export function ShowLarge({ text, onClose, actions, children }: ShowLargeProps):
     <Overlay visible title={words.showLarge} onClose={onClose} backdrop="peach">
       <View style={[styles.fill, { paddingTop: top, paddingBottom: bottom }]}>
         <View style={styles.bar}>
-          <IconButton
-            icon={RotateCw}
-            variant="card"
-            label={words.turnAround}
-            onPress={() => setTurned(!turned)}
-          />
+          <Chip icon={RotateCw} label={words.turnAround} onPress={() => setTurned(!turned)} />
           <View style={styles.fill} />
           <IconButton icon={X} variant="card" label={words.close} onPress={() => onClose()} />
         </View>

@@ -35,5 +35,5 @@ export function EmptyState({ pose, title, hint, children }: EmptyStateProps): Re
 
 const styles = StyleSheet.create({
   state: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 2 },
-  actions: { width: '100%', maxWidth: 340, gap: spacing.small, marginTop: spacing.small },
+  actions: { width: '100%', maxWidth: 340, gap: spacing.small, marginTop: spacing.gap },
 });
