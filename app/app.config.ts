@@ -24,9 +24,9 @@ const PERMISSION_TEXTS = {
   },
 };
 
-const { EAS_BUILD_PROFILE = 'development', EXPO_PUBLIC_BACKEND_URL = '' } = process.env;
-if (EAS_BUILD_PROFILE !== 'development' && !EXPO_PUBLIC_BACKEND_URL.startsWith('https://')) {
-  throw new Error(`The ${EAS_BUILD_PROFILE} build needs EXPO_PUBLIC_BACKEND_URL, an https:// address.`);
+const profile = process.env.EAS_BUILD_PROFILE ?? 'development';
+if (profile !== 'development' && !process.env.EXPO_PUBLIC_BACKEND_URL?.startsWith('https://')) {
+  throw new Error(`The ${profile} build needs EXPO_PUBLIC_BACKEND_URL, an https:// address.`);
 }
 
 const config: ExpoConfig = {

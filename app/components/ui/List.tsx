@@ -3,6 +3,7 @@ import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flas
 import { type ReactElement, useEffect, useRef } from 'react';
 import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 import { spacing } from '@/constants/theme';
+import { useClearOfTabParrot } from '@/hooks/useClearOfTabParrot';
 import { EmptyState, type EmptyStateProps } from './EmptyState';
 import { useBottomClearance } from './Screen';
 
@@ -17,6 +18,7 @@ interface ListProps<Item> extends FlashListProps<Item> {
 /** The long list of a `bare` screen. */
 export function List<Item>({ subject, ...rest }: ListProps<Item>): ReactElement {
   const list = useRef<FlashListRef<Item>>(null);
+  const { scrollerProps } = useClearOfTabParrot();
   useScrollToTop(list);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [subject]);
   return (
@@ -26,6 +28,7 @@ export function List<Item>({ subject, ...rest }: ListProps<Item>): ReactElement 
       onScrollBeginDrag={Keyboard.dismiss}
       maintainVisibleContentPosition={NO_ANCHOR}
       contentContainerStyle={{ paddingBottom: useBottomClearance() }}
+      {...scrollerProps}
       {...rest}
     />
   );
