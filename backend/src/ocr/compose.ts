@@ -1,5 +1,6 @@
 import { otherLanguage, type Language } from '@lorito/contract';
 import { sum } from '../engines/ocr/numbers';
+import { CONFIDENCE } from '../engines/ocr/reader';
 import type { Dictionary } from '../translation/dictionary';
 import { guessLanguage } from '../translation/language-guess';
 import { layOut, type Block } from './layout';
@@ -9,20 +10,22 @@ import { isNutritionLabel, mendGrams } from './mending/units';
 import { withoutNoise } from './noise';
 import type { PrintedLine } from './print';
 
-export interface TextBlock extends Omit<Block, 'rows'> {
+export interface TextBlock extends Pick<Block, 'box' | 'look'> {
   text: string;
-  /** Undefined where its words could belong to either language. */
-  language: Language | undefined;
+  /** The photo's own, except on a bilingual sign. */
+  language: Language;
+  /** Numbers that the reader was not sure of. */
+  doubts: string[];
 }
 
-/** With this share of its text in the language asked for, a photo is bilingual, and the request stands. */
-const BILINGUAL_SHARE = 0.25;
+/** A photo is in a language if this share of its letters are. One that is in both is translated the way that was asked. */
+const TELLING_SHARE = 0.22;
 
 /** From a reader's lines to finished blocks in reading order, and the language to translate them from. */
 export function compose(
   lines: PrintedLine[],
   expected: Language,
-  { knows }: Dictionary,
+  { knows, spellings }: Dictionary,
 ): { blocks: TextBlock[]; source: Language } {
   const tidy = lines.map((line) => ({ ...line, text: withoutStrayMarks(line.text) }));
   const guess = (text: string): Language | undefined => guessLanguage(text, knows);
@@ -34,16 +37,35 @@ export function compose(
     language: guess(block.rows.join(' ')),
   }));
 
-  const [asked, other] = [expected, otherLanguage(expected)].map((language) =>
-    sum(laidOut.filter((block) => block.language === language).map(({ rows }) => rows.join().length)),
-  );
-  const source = asked >= BILINGUAL_SHARE * (asked + other) ? expected : otherLanguage(expected);
-
+  const { source, isBilingual } = languageOf(laidOut, expected);
   const hasNutrients = tidy.some(({ text }) => isNutritionLabel(text));
-  const blocks = laidOut.map(({ rows, ...block }) => {
-    const language = block.language ?? source;
-    const text = mendBlock(rows, language, (word) => (knows(word, language) ? [word.toLowerCase()] : []));
-    return { ...block, text: hasNutrients ? mendGrams(text) : text };
+  const blocks = laidOut.map(({ rows, lines, box, look, language: guessed }) => {
+    const language = isBilingual ? (guessed ?? source) : source;
+    const mended = mendBlock(rows, language, (word) => spellings(word, language));
+    const text = hasNutrients ? mendGrams(mended) : mended;
+    return { text, box, look, language, doubts: doubtfulNumbers(lines, text) };
   });
   return { blocks, source };
+}
+
+function languageOf(
+  blocks: { rows: string[]; language?: Language }[],
+  expected: Language,
+): { source: Language; isBilingual: boolean } {
+  const [asked, other, either] = [expected, otherLanguage(expected), undefined].map((language) =>
+    sum(
+      blocks
+        .filter((block) => block.language === language)
+        .map(({ rows }) => rows.join().replace(/\P{L}/gu, '').length),
+    ),
+  );
+  const enough = TELLING_SHARE * (asked + other + either);
+  const isBilingual = asked > enough && other > enough;
+  return { source: other > enough && !isBilingual ? otherLanguage(expected) : expected, isBilingual };
+}
+
+function doubtfulNumbers(lines: PrintedLine[], text: string): string[] {
+  const doubted = lines.filter(({ confidence }) => confidence <= CONFIDENCE.doubtful);
+  const numbers = new Set(text.match(/\d+([.,:]\d+)*/g));
+  return [...numbers].filter((number) => doubted.some((line) => line.text.includes(number)));
 }

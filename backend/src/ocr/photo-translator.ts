@@ -1,4 +1,10 @@
-import { pairFrom, type EngineHealth, type PhotoFields, type PhotoReply } from '@lorito/contract';
+import {
+  pairFrom,
+  type EngineHealth,
+  type PhotoFields,
+  type PhotoReply,
+  type Warning,
+} from '@lorito/contract';
 import { mapBox } from '../engines/ocr/geometry';
 import { Refusal } from '../refusal';
 import type { Dictionary } from '../translation/dictionary';
@@ -40,13 +46,13 @@ export function createPhotoTranslator({
     const foreign = found.map(({ text, language }) => (language === pair.target ? '' : text));
     const { translations, details } = await texts.translate({ ...fields, ...pair, texts: foreign }, signal);
     const scale = size.width / page.width;
-    const blocks = found.map(({ text, box, look }, index) => ({
+    const blocks = found.map(({ text, box, look, doubts }, index) => ({
       text,
       translated: translations[index] || text,
       index,
       box: mapBox(box, ([x, y]) => [Math.round(x * scale), Math.round(y * scale)]),
       look,
-      warnings: details[index].warnings,
+      warnings: withDoubts(details[index].warnings ?? [], doubts),
     }));
     return { blocks, ...pair };
   }
@@ -62,4 +68,10 @@ export function createPhotoTranslator({
       return translate(image, fields, signal).finally(() => waiting--);
     },
   };
+}
+
+function withDoubts(warnings: Warning[], numbers: string[]): Warning[] | undefined {
+  const unmentioned = numbers.filter((number) => !warnings.some(({ excerpt }) => excerpt.includes(number)));
+  const all = [...warnings, ...unmentioned.map((excerpt): Warning => ({ kind: 'number', excerpt }))];
+  return all.length > 0 ? all : undefined;
 }

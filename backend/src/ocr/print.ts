@@ -1,5 +1,5 @@
 import { cropRibbon } from '../engines/ocr/crop';
-import { median, quantile, sum } from '../engines/ocr/numbers';
+import { median, quantile, ratio, sum } from '../engines/ocr/numbers';
 import type { Picture, TextLine } from '../engines/ocr/reader';
 import { thicknessOf } from '../engines/ocr/ribbon';
 
@@ -44,6 +44,11 @@ export function measurePrint(picture: Picture, line: TextLine): PrintedLine {
     size: (scale * bodyHeight(contrasts, width)) / (isMostlyLowerCase(line.text) ? X_HEIGHT : CAPITAL_HEIGHT),
     stroke: scale * strokeWidth(middle.map((i) => contrasts[i] > 0.55 * strongest)),
   };
+}
+
+/** How many times larger one line's type is than the other's. Either measure can be far out, so the milder counts. */
+export function sizeRatio(a: PrintedLine, b: PrintedLine): number {
+  return Math.min(ratio(a.size, b.size), ratio(thicknessOf(a.ribbon), thicknessOf(b.ribbon)));
 }
 
 function isMostlyLowerCase(text: string): boolean {

@@ -1,11 +1,13 @@
 import { readFile } from 'node:fs/promises';
 import { download, missingFiles, type PinnedFile } from '../engines/download';
 import type { Picture, ReaderSetup } from '../engines/ocr/reader';
+import { MOST_CHARACTERS, MOST_LINES } from '../engines/ocr/text-limit';
 import { WorkerPool } from '../engines/workers/worker-pool';
 import type { Log } from '../log';
 import { backendPath } from '../paths';
+import { Refusal } from '../refusal';
 import { decodePhoto } from './decode';
-import type { Page } from './serve-photos';
+import type { Page, PhotoResult } from './serve-photos';
 
 export interface ReadersOptions extends ReaderSetup {
   /** What to fetch into `modelFolder` where it is missing. Undefined leaves the built-in reader in charge. */
@@ -21,12 +23,17 @@ const STUCK_AFTER_MS = 60_000;
 
 interface RunningReader {
   name: string;
-  pool: WorkerPool<Picture, Page>;
+  pool: WorkerPool<Picture, PhotoResult>;
 }
 
 /** A photo is decoded only when its turn comes, so that those waiting stay small. */
-function readWith({ pool }: RunningReader, file: Buffer, signal?: AbortSignal): Promise<Page> {
-  return pool.withWorker(async (turn) => turn(await decodePhoto(file), signal), signal);
+async function readWith({ pool }: RunningReader, file: Buffer, signal?: AbortSignal): Promise<Page> {
+  const result = await pool.withWorker(async (turn) => turn(await decodePhoto(file), signal), signal);
+  if (result !== 'tooMuchText') return result;
+  throw new Refusal(
+    'tooLong',
+    `The photo holds more than about ${MOST_CHARACTERS} characters or ${MOST_LINES} lines. Crop it to a part.`,
+  );
 }
 
 /** Resolves only once the reader has read a drawn sample correctly. */
@@ -34,7 +41,7 @@ async function startReader(
   { name, worker }: typeof PADDLE,
   { modelFolder, threads, workers, log }: ReadersOptions,
 ): Promise<RunningReader> {
-  const pool = await WorkerPool.start<Picture, Page>({
+  const pool = await WorkerPool.start<Picture, PhotoResult>({
     name: 'photo',
     file: backendPath('dist', worker),
     setup: { modelFolder, threads } satisfies ReaderSetup,
@@ -54,7 +61,7 @@ async function startReader(
 
 /** Keeps the best reader at hand running: Tesseract at once, and PP-OCR from the moment that it works. */
 export class Readers {
-  private readonly reads = new Set<Promise<Page>>();
+  private readonly reads = new Map<Promise<Page>, AbortController>();
   private readonly closing = new AbortController();
   private upgrade?: Promise<void>;
 
@@ -87,14 +94,18 @@ export class Readers {
   }
 
   read(file: Buffer, signal?: AbortSignal): Promise<Page> {
-    const read = readWith(this.current, file, signal).finally(() => this.reads.delete(read));
-    this.reads.add(read);
+    const stop = new AbortController();
+    const either = signal ? AbortSignal.any([signal, stop.signal]) : stop.signal;
+    const read = readWith(this.current, file, either).finally(() => this.reads.delete(read));
+    this.reads.set(read, stop);
     return read;
   }
 
   async close(): Promise<void> {
     this.closing.abort();
-    await this.upgrade;
+    for (const stop of this.reads.values()) stop.abort(new Refusal('busy', 'The backend is stopping.'));
+    // Ending a thread while ONNX Runtime is at work in it would abort the whole process.
+    await Promise.allSettled([this.upgrade, ...this.reads.keys()]);
     await this.current.pool.close();
   }
 
@@ -105,7 +116,7 @@ export class Readers {
       const builtIn = this.current;
       this.current = await startReader(PADDLE, this.options);
       log.info(`${PADDLE.name} now reads photos.`);
-      await Promise.allSettled(this.reads);
+      await Promise.allSettled(this.reads.keys());
       await builtIn.pool.close();
     } catch (error) {
       if (!this.closing.signal.aborted) warnOfFallback(log, error);

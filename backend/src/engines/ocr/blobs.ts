@@ -52,10 +52,10 @@ export function findBlobs({ values, width, height }: Plane, minArea: number): Bl
     if (!patches.has(root)) patches.set(root, []);
     patches.get(root)?.push(run);
   });
-  return [...patches.values()].map(describe);
+  return [...patches.values()].map(blobOf);
 }
 
-function describe(runs: Run[]): Blob {
+export function blobOf(runs: Run[]): Blob {
   let [area, sx, sy, sxx, syy, sxy] = [0, 0, 0, 0, 0, 0];
   for (const run of runs) {
     const count = run.to - run.from;

@@ -81,3 +81,7 @@ export function boundsOf(points: Point[]): Rect {
   }
   return rect;
 }
+
+export function boundsAround(rects: Rect[]): Rect {
+  return boundsOf(rects.flatMap(cornersOf));
+}

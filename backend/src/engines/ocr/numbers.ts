@@ -40,7 +40,7 @@ export function trend(samples: [number, number][], reach: number): (x: number) =
     let [total, sx, sy, sxx, sxy] = [0, 0, 0, 0, 0];
     for (const [position, y] of samples) {
       const x = (position - at) / reach;
-      const weight = Math.exp((-x * x) / 2) + 1e-9;
+      const weight = Math.exp((-x * x) / 2) + 1e-3;
       total += weight;
       sx += weight * x;
       sy += weight * y;

@@ -7,9 +7,12 @@ export interface Picture {
   height: number;
 }
 
+/** Marks on the scale that both readers share. Under `legible` a line is mostly wrong, and over `sure` nearly always right. */
+export const CONFIDENCE = { legible: 0.5, doubtful: 0.75, sure: 0.85 };
+
 export interface Reading {
   text: string;
-  /** From 0 to 1, on one scale for both readers: under 0.5 is mostly wrong, over 0.9 nearly always right. */
+  /** From 0 to 1. */
   confidence: number;
 }
 

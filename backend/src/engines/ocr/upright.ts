@@ -1,13 +1,11 @@
 import { meanAxis } from './geometry';
 import { mean, sum } from './numbers';
-import type { TextLine } from './reader';
+import { CONFIDENCE, type TextLine } from './reader';
 import { angleOf, aspectOf, upsideDown, type Ribbon } from './ribbon';
 
 export type Recognise = (ribbons: Ribbon[]) => Promise<TextLine[]>;
 
 const PROBES = 3;
-/** Text never reads this well upside down. */
-const SURELY_UPRIGHT = 0.85;
 /** Most photos are the right way up, so the other way must read clearly better. */
 const TURN_MARGIN = 1.15;
 
@@ -39,7 +37,7 @@ export async function turnUpright(
 ): Promise<{ read: TextLine[]; unread: Ribbon[] }> {
   const [probes, unread] = [ribbons.slice(0, PROBES), ribbons.slice(PROBES)];
   const forwards = await recognise(probes);
-  if (mean(forwards.map(({ confidence }) => confidence)) > SURELY_UPRIGHT) return { read: forwards, unread };
+  if (mean(forwards.map(({ confidence }) => confidence)) > CONFIDENCE.sure) return { read: forwards, unread };
   const backwards = await recognise(probes.map(upsideDown));
   return legibility(backwards) > TURN_MARGIN * legibility(forwards)
     ? { read: backwards, unread: unread.map(upsideDown) }

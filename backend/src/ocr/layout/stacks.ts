@@ -1,9 +1,9 @@
 import { centreOf, sharedWidth, widthOf } from '../../engines/ocr/geometry';
 import { minBy, ratio, sum } from '../../engines/ocr/numbers';
-import { thicknessOf } from '../../engines/ocr/ribbon';
-import type { PrintedLine } from '../print';
+import { startsLower } from '../../translation/words';
+import { sizeRatio, type PrintedLine } from '../print';
 import type { Row } from './rows';
-import { breaksOff, startsInLowerCase } from './wording';
+import { breaksOff } from './wording';
 
 /** From the middle of one row to the middle of the next. */
 export function pitch(above: Row, below: Row): number {
@@ -44,12 +44,14 @@ function remoteness(above: Row, below: Row): number {
 
 function looksContinuous(above: Row, below: Row): boolean {
   const [a, b] = [above.main, below.main];
+  // Signs print it larger and in red, and without it the next row says the opposite.
+  if (/^(no|do not)$/i.test(above.text)) return pitch(above, below) < 3 * Math.max(a.size, b.size);
   // Where the words plainly run on, hand lettering and a rough measure are forgiven more.
-  const runsOn = breaksOff(above.text) || startsInLowerCase(below.text);
+  const runsOn = breaksOff(above.label) || startsLower(below.text);
   const limits = runsOn ? { pitch: 2.8, size: 1.6, stroke: 2 } : { pitch: 2, size: 1.22, stroke: 1.35 };
   return (
     pitch(above, below) < limits.pitch * Math.max(a.size, b.size) &&
-    Math.min(ratio(a.size, b.size), ratio(thicknessOf(a.ribbon), thicknessOf(b.ribbon))) < limits.size &&
+    sizeRatio(a, b) < limits.size &&
     ratio(a.stroke, b.stroke) < limits.stroke &&
     colourLikeness(a, b) > (runsOn ? 0 : 0.93)
   );

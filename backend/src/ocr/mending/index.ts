@@ -1,5 +1,6 @@
 import type { Language } from '@lorito/contract';
 import { startsLower } from '../../translation/words';
+import { isAmount } from '../layout/wording';
 import { mendExclamations } from './exclamations';
 import { mendUnits } from './units';
 import { mendWords, type Spellings } from './words';
@@ -7,11 +8,13 @@ import { mendWords, type Spellings } from './words';
 /** A block's rows as one text, with the readers' usual slips put right. */
 export function mendBlock(rows: string[], language: Language, spellings: Spellings): string {
   const joined = rows.reduce((text, row) => joinRows(text, row, language, spellings));
-  const text = mendWords(mendUnits(joined, language), spellings);
+  const text = mendWords(mendUnits(joined, language), language, spellings);
   return language === 'es' ? mendExclamations(text, spellings) : text;
 }
 
 function joinRows(above: string, below: string, language: Language, spellings: Spellings): string {
+  // What is left of the dots that led to a price.
+  if (isAmount(below)) return `${above.replace(/(?<=\p{L}{5})\.{1,3}$/u, '')} ${below}`;
   if (!/\S-$/.test(above)) return `${above} ${below}`;
   const [start, end] = [/\p{L}+(?=-$)/u.exec(above.slice(-40))?.[0], /^\p{L}+/u.exec(below)?.[0]];
   if (!start || !end || startsLower(start.slice(-1)) !== startsLower(end)) return above + below;

@@ -1,29 +1,28 @@
-const BRACKETS = ['[]', '{}'];
+const DOTS = / ?[.…·](?: ?[.…·])*/g;
 
-/** Takes out of one line the dots that lead to a price, and what a frame or a speck at its ends was read as. */
+/**
+ * Takes out of one line what a frame or a speck at its ends was read as. The dots that lead to a price become a
+ * tab.
+ */
 export function withoutStrayMarks(line: string): string {
-  let text = line
+  return line
     .normalize()
     .replace(/[\s|_]+/g, ' ')
-    .replace(/ ?[.…·](?: ?[.…·])*/g, (dots, at: number, whole: string) =>
-      isLeader(dots, whole.slice(0, at), whole.slice(at + dots.length)) ? ' ' : dots,
+    .replace(DOTS, (dots, at: number, whole: string) =>
+      isLeader(dots, whole.slice(0, at), whole.slice(at + dots.length)) ? '\t' : dots,
     )
-    .replace(/ +/g, ' ')
     .trim()
-    .replace(/^[:;'‘`´~] ?/, '')
-    .replace(/^· ?/, '• ');
-  for (const [open, close] of BRACKETS) {
-    if (text.startsWith(open) && !text.includes(close)) text = text.slice(1);
-    if (text.endsWith(close) && !text.includes(open)) text = text.slice(0, -1);
-  }
-  return text.trim();
+    .replace(/^([:;'‘`´~]|“(?!.*[”"])|\[(?!.*\])|\{)\s*/, '')
+    .replace(/^([^[]*?)\s*[\]}]$/, '$1')
+    .replace(/^· ?/, '• ')
+    .replace(/^[oO](?= ?m?g$)/, '0');
 }
 
 function isLeader(dots: string, before: string, after: string): boolean {
   const count = dots.replaceAll('…', '...').replaceAll(' ', '').length;
-  // One dot right before a digit is a decimal point: ".5 mg".
+  // One dot right before a digit is a decimal point, as in ".5 mg", unless the number has its own.
   if (count === 1 && /^\d/.test(after)) return /^\d+[.,]\d\d\b/.test(after) && !/\d$/.test(before);
   if (count === 1 && dots.includes('·')) return false;
-  const leadsToPrice = /^ ?(\p{Sc}|\d)/u.test(after);
+  const leadsToPrice = /^ ?[\p{Sc}\d]/u.test(after);
   return count > 3 || (count > 1 && leadsToPrice) || (count < 3 && (dots.startsWith(' ') || !before));
 }

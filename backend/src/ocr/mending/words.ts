@@ -1,14 +1,16 @@
+import { fold, type Language } from '@lorito/contract';
 import { capitalise, startsUpper } from '../../translation/words';
 
 /** The proper spellings of a word that may have lost its accents, in lower case. None for an unknown word. */
 export type Spellings = (word: string) => string[];
 
-/** Only slips whose result is no real word, so that a word which the dictionary lacks is never "mended". */
+/** Only slips that hardly ever make a real word, so that one which the dictionary lacks is left alone. */
 const LOOK_ALIKES: [RegExp, string][] = [
   [/(?<=g)(ii|ú|ù|i)(?=[eiéí])/gi, 'ü'],
   [/(?<=\p{Ll})[I1]|^1(?=\p{Ll}{4})/gu, 'l'],
   [/(?<=\p{Lu})[l1](?=\p{Lu})|^[l1](?=\p{Lu}{4})/gu, 'I'],
   [/0/g, 'o'],
+  [/(?<=[aeiou])m(?=[aeio])/, 'rn'],
   [/(?<=\p{L})5(?=\p{L})/gu, 's'],
   [/[àâäã]/gi, 'á'],
   [/[èêë]/gi, 'é'],
@@ -26,17 +28,30 @@ const RUN_TOGETHER = [
   /^(\p{Lu}{6,})(DE|DEL|MÁS|THE|ONLY)$/u,
 ];
 
-export function mendWords(text: string, spellings: Spellings): string {
-  return text.replace(/(?<![@/.\p{L}\d])[\p{L}\d]+(?![@\p{L}\d]|\.\p{L})/gu, (word) =>
-    word.replace(/\d/g, '').length < 3 ? word : mendWord(word, spellings),
-  );
+/** Without its accent, such a verb form may be a word that the dictionary lacks: "alimentaria", "guiso". */
+const VERB_ENDING = /(arías?|ará[ns]?|[éó])$/;
+
+export function mendWords(text: string, language: Language, spellings: Spellings): string {
+  return text
+    .replace(/(?<=\p{Ll} )L(?=(a|as|os) \p{Ll})/gu, 'l')
+    .replace(/(?<![@/.\p{L}\d])[\p{L}\d]+(?![@\p{L}\d]|\.\p{L})/gu, (word) =>
+      word.replace(/\d/g, '').length < 3 ? word : mendWord(word, language, spellings),
+    );
 }
 
-function mendWord(word: string, spellings: Spellings): string {
+function mendWord(word: string, language: Language, spellings: Spellings): string {
   const known = spellings(word);
-  if (known.length)
-    return known.length === 1 && known[0] !== word.toLowerCase() ? inCaseOf(word, known[0]) : word;
+  if (known.length) {
+    // Capitals are often printed without accents.
+    const lostAccent =
+      language === 'es' &&
+      known.length === 1 &&
+      word !== word.toUpperCase() &&
+      known[0] !== word.toLowerCase();
+    return lostAccent && !VERB_ENDING.test(known[0]) ? inCaseOf(word, known[0]) : word;
+  }
 
+  if (language === 'en' && spellings(fold(word)).length) return inCaseOf(word, fold(word));
   for (const [slip, letter] of LOOK_ALIKES) {
     const guess = word.replace(slip, letter);
     const [spelling] = guess === word ? [] : spellings(guess);
@@ -46,7 +61,7 @@ function mendWord(word: string, spellings: Spellings): string {
     const parts = pattern.exec(word)?.slice(1);
     if (parts?.every((part) => spellings(part).length)) return parts.join(' ');
   }
-  return word;
+  return language === 'es' ? word.replace(/(?<=g)ii(?=[ei])/, 'ü') : word;
 }
 
 function inCaseOf(read: string, spelling: string): string {

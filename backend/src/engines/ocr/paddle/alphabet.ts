@@ -7,7 +7,7 @@ export type Alphabet = { output: number; character: string }[];
 
 const LATIN = /^[ -~¢-ÿŒœ€–—‘’“”•…™⅓⅔≤≥]?$/u;
 /** A space is often the runner-up between two words, above all in capitals and before a unit. */
-const SPACE_ODDS = 0.2;
+const SPACE_ODDS = { anywhere: 0.2, beforeGrams: 0.05 };
 
 /** Output 0 is "nothing here", and the last is the space. The recogniser's inference.yml lists the rest. */
 export function parseAlphabet(yaml: string): Alphabet {
@@ -23,19 +23,21 @@ export function spell(odds: Float32Array, alphabet: Alphabet): Reading {
   const certainties: number[] = [];
   let text = '';
   let previous = alphabet[0];
-  let spaced = false;
+  let spaceOdds = 0;
   for (let row = 0; row < odds.length; row += space.output + 1) {
     let best = alphabet[0];
     for (const entry of alphabet) if (odds[row + entry.output] > odds[row + best.output]) best = entry;
     const certainty = odds[row + best.output];
     // No Latin output is likely where the letter belongs to another script.
     if (certainty < 0.05) certainties.push(0);
-    else if (best === space || !best.character) spaced ||= odds[row + space.output] > SPACE_ODDS;
+    else if (best === space || !best.character) spaceOdds = Math.max(spaceOdds, odds[row + space.output]);
     else if (best !== previous) {
-      text += (spaced && text ? ' ' : '') + best.character;
+      const needed =
+        best.character === 'g' && /\d$/.test(text) ? SPACE_ODDS.beforeGrams : SPACE_ODDS.anywhere;
+      text += (text && spaceOdds > needed ? ' ' : '') + best.character;
       // How many dots lead to a price is never certain, and does not matter.
       if (!'.…·'.includes(best.character)) certainties.push(certainty);
-      spaced = false;
+      spaceOdds = 0;
     }
     previous = best;
   }

@@ -1,11 +1,11 @@
 import type { Point } from '@lorito/contract';
 import type { InferenceSession } from 'onnxruntime-node';
 import sharp from 'sharp';
-import { boundsAlong, findBlobs, type Blob } from '../blobs';
+import { blobOf, boundsAlong, findBlobs, type Blob } from '../blobs';
 import { distance, heightOf, rotate, widthOf } from '../geometry';
-import { clamp, median, minBy, trend } from '../numbers';
+import { clamp, median, minBy, quantile, ratio, trend } from '../numbers';
 import type { Picture } from '../reader';
-import { traceRibbon, type Ribbon, type Rung } from '../ribbon';
+import { aspectOf, covers, spineAt, thicknessOf, traceRibbon, type Ribbon, type Rung } from '../ribbon';
 import { runOnPictures } from './tensor';
 
 const NORMALISATION = { mean: [0.485, 0.456, 0.406], spread: [0.229, 0.224, 0.225] };
@@ -33,7 +33,34 @@ export async function detectLines(
   );
   const long = cores.filter((core) => elongation(core) > 4);
   const unscale = ([x, y]: Point): Point => [(x * picture.width) / width, (y * picture.height) / height];
-  return cores.map((core) => grow(core, directionOf(core, long)).map((rung) => rung.map(unscale) as Rung));
+  const ribbons = joinBroken(cores, (core) => grow(core, directionOf(core, long)));
+  return ribbons.map((ribbon) => ribbon.map((rung) => rung.map(unscale) as Rung));
+}
+
+/** Where a line's core is broken, the two ribbons overlap, and the letters between them would be read twice. */
+function joinBroken(cores: Blob[], ribbonOf: (core: Blob) => Ribbon): Ribbon[] {
+  const lines: { core: Blob; ribbon: Ribbon }[] = [];
+  for (let core of cores) {
+    const ribbon = ribbonOf(core);
+    const pieces = lines.filter(
+      (line) => meetEndToEnd(line.ribbon, ribbon) || meetEndToEnd(ribbon, line.ribbon),
+    );
+    for (const piece of pieces) {
+      core = blobOf([...core.runs, ...piece.core.runs]);
+      lines.splice(lines.indexOf(piece), 1);
+    }
+    lines.push({ core, ribbon: pieces.length ? ribbonOf(core) : ribbon });
+  }
+  return lines.map(({ ribbon }) => ribbon);
+}
+
+function meetEndToEnd(first: Ribbon, second: Ribbon): boolean {
+  return (
+    covers(second, spineAt(first, 1)) &&
+    distance(spineAt(first, 1), spineAt(second, 0)) < thicknessOf(first) &&
+    ratio(thicknessOf(first), thicknessOf(second)) < 1.4 &&
+    Math.min(aspectOf(first), aspectOf(second)) > 3
+  );
 }
 
 async function scaleToArea({ pixels, ...size }: Picture, area: number): Promise<Picture> {
@@ -79,11 +106,17 @@ function grow(core: Blob, angle: number): Ribbon {
       slice.sumY += y;
     }
   }
-  const thicknesses = slices.map(({ x, area }): Point => [x, (area * count) / length]);
+  // The core is thinner along the dots that lead to a price, and those must not shrink or bend the ribbon.
+  const fullArea = quantile(
+    slices.map(({ area }) => area),
+    0.8,
+  );
+  const full = slices.filter(({ area }) => area > 0.7 * fullArea);
+  const thicknesses = full.map(({ x, area }): Point => [x, (area * count) / length]);
   const typical = median(thicknesses.map(([, thickness]) => thickness)) + 0.5;
   const margin = (GROWTH * length * typical) / (2 * (length + typical));
   const middleAt = trend(
-    slices.map(({ x, area, sumY }) => [x, sumY / area]),
+    full.map(({ x, area, sumY }) => [x, sumY / area]),
     6 * typical,
   );
   const thicknessAt = trend(thicknesses, 20 * typical);

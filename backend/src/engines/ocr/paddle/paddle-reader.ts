@@ -3,6 +3,7 @@ import { InferenceSession } from 'onnxruntime-node';
 import { mean, quantile } from '../numbers';
 import type { Picture, Reader, ReaderSetup, TextLine } from '../reader';
 import { angleOf, aspectOf, thicknessOf, type Ribbon } from '../ribbon';
+import { requireReadableAmount } from '../text-limit';
 import { groupByAxis, pointing, turnUpright, type Recognise } from '../upright';
 import { parseAlphabet } from './alphabet';
 import { detectLines } from './detect';
@@ -56,5 +57,6 @@ async function findLines(detector: InferenceSession, picture: Picture): Promise<
   const scale = Math.sqrt(GLANCE / (picture.width * picture.height));
   if (quantile(ribbons.map(thicknessOf), 0.3) * scale < FINE_PRINT)
     ribbons = await detectLines(detector, picture, CLOSE_LOOK);
+  requireReadableAmount(ribbons);
   return ribbons.sort((a, b) => aspectOf(b) - aspectOf(a));
 }

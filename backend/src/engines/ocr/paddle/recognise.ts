@@ -3,6 +3,7 @@ import { cropRibbon } from '../crop';
 import { clamp } from '../numbers';
 import type { Picture, TextLine } from '../reader';
 import { aspectOf, type Ribbon } from '../ribbon';
+import { estimateCharacters } from '../text-limit';
 import { spell, type Alphabet } from './alphabet';
 import { runOnPictures } from './tensor';
 
@@ -21,18 +22,28 @@ const BATCH_WIDTH = 1_200;
 /** Lines are stretched to their batch's width, which reads better than padding. */
 const MOST_STRETCH = 1.12;
 
-function widthFor(ribbon: Ribbon): number {
-  return clamp(STEP * Math.round((HEIGHT * aspectOf(ribbon)) / STEP), 3 * STEP, WIDEST);
+/** A page with more characters than this is read narrower, which is quicker and costs an accent now and then. */
+const DENSE_PAGE = { characters: 1_200, narrowest: 0.75 };
+
+interface Batch {
+  ribbons: Ribbon[];
+  width: number;
 }
 
-function batchesOf(ribbons: Ribbon[]): Ribbon[][] {
-  const batches: Ribbon[][] = [];
-  for (const ribbon of ribbons.toSorted((a, b) => widthFor(b) - widthFor(a))) {
-    const batch = batches.at(-1);
-    const width = widthFor(batch?.[0] ?? ribbon);
-    if (batch && width <= MOST_STRETCH * widthFor(ribbon) && width * (batch.length + 1) <= BATCH_WIDTH)
-      batch.push(ribbon);
-    else batches.push([ribbon]);
+function batchesOf(ribbons: Ribbon[]): Batch[] {
+  const squeeze = clamp(DENSE_PAGE.characters / estimateCharacters(ribbons), DENSE_PAGE.narrowest, 1);
+  const lines = ribbons.map((ribbon) => {
+    const aspect = aspectOf(ribbon);
+    const steps = Math.round((HEIGHT * aspect * (aspect > 8 ? squeeze : 1)) / STEP);
+    return { ribbon, width: clamp(STEP * steps, 3 * STEP, WIDEST) };
+  });
+  const batches: Batch[] = [];
+  for (const { ribbon, width } of lines.sort((a, b) => b.width - a.width)) {
+    const last = batches.at(-1);
+    const fits =
+      last && last.width <= MOST_STRETCH * width && last.width * (last.ribbons.length + 1) <= BATCH_WIDTH;
+    if (fits) last.ribbons.push(ribbon);
+    else batches.push({ ribbons: [ribbon], width });
   }
   return batches;
 }
@@ -44,9 +55,9 @@ export async function recogniseLines(
   cancelled: () => boolean,
 ): Promise<TextLine[]> {
   const lines: TextLine[] = [];
-  for (const batch of batchesOf(ribbons)) {
+  for (const { ribbons: batch, width } of batchesOf(ribbons)) {
     if (cancelled()) break;
-    const strips = batch.map((ribbon) => cropRibbon(picture, ribbon, HEIGHT, widthFor(batch[0])));
+    const strips = batch.map((ribbon) => cropRibbon(picture, ribbon, HEIGHT, width));
     const odds = await runOnPictures(session, strips, NORMALISATION);
     const size = odds.length / batch.length;
     lines.push(

@@ -1,5 +1,5 @@
 import { boundsAlong } from '../blobs';
-import { centreOf, direction, heightOf, meanAxis, sharedHeight, type Rect } from '../geometry';
+import { centreOf, direction, distance, heightOf, meanAxis, sharedHeight, type Rect } from '../geometry';
 import { clamp, mean, quantile, ratio, trend } from '../numbers';
 import { traceRibbon, type Ribbon } from '../ribbon';
 import type { Letter } from './letters';
@@ -15,10 +15,12 @@ interface Link {
   cost: number;
 }
 
-function linkBetween(a: Letter, b: Letter): Link[] {
+function linkBetween(a: Letter, first: Rect, b: Letter): Link[] {
+  if (distance(a.centre, b.centre) > (a.length + b.length) / 2 + WORD_GAP * Math.max(a.size, b.size))
+    return [];
   if (Math.abs(Math.sin(direction(a.centre, b.centre) - a.angle)) > 0.75) return [];
   if (Math.abs(Math.cos(a.angle - b.angle)) < 0.85) return [];
-  const [first, second] = [boundsAlong(a, a.angle), boundsAlong(b, a.angle)];
+  const second = boundsAlong(b, a.angle);
   const [lower, taller] = [heightOf(first), heightOf(second)].sort((x, y) => x - y);
   const gap = Math.max(first.left - second.right, second.left - first.right);
   const shared = sharedHeight(first, second);
@@ -28,9 +30,10 @@ function linkBetween(a: Letter, b: Letter): Link[] {
 
 /** Rows of letters. The closest pairs are joined first, so words are whole before a stray mark can bridge two lines. */
 export function chainLetters(letters: Letter[]): Letter[][] {
-  const links = letters.flatMap((a) =>
-    a.neighbours.flatMap((b) => (isBefore(a, b) ? linkBetween(a, b) : [])),
-  );
+  const links = letters.flatMap((a) => {
+    const bounds = boundsAlong(a, a.angle);
+    return a.neighbours.filter((b) => isBefore(a, b)).flatMap((b) => linkBetween(a, bounds, b));
+  });
   const chainOf = new Map(letters.map((letter) => [letter, [letter]]));
   /** The band that a letter's own chain fills close to it. */
   const bandAt = (letter: Letter, angle: number): Rect => {
@@ -64,7 +67,9 @@ export function ribbonAround(chain: Letter[]): Ribbon {
   const rects = chain.map((letter) => boundsAlong(letter, angle));
   const centres = rects.map(centreOf);
   const typical = mean(rects.map(heightOf));
-  const middleAt = trend(centres, 5 * typical);
+  // Digits and capitals are all of one height, so their middles can be followed more closely.
+  const isEven = rects.every((rect) => ratio(heightOf(rect), typical) < 1.12);
+  const middleAt = trend(centres, (isEven ? 2 : 5) * typical);
   const heightAt = trend(
     rects.map((rect, i) => [centres[i][0], heightOf(rect)]),
     15 * typical,

@@ -12,8 +12,9 @@ import {
   type Ribbon,
   type Rung,
 } from '../ribbon';
+import { requireReadableAmount } from '../text-limit';
 import { chainLetters, ribbonAround } from './chains';
-import { inkMask } from './ink';
+import { inkMasks } from './ink';
 import { findLetters } from './letters';
 
 /** A row of marks that may be text. The same line is usually found at more than one scale. */
@@ -25,7 +26,7 @@ interface Candidate {
 
 const SMALLEST_SIDE = 100;
 const MIN_PROMISE = 1.2;
-const MIN_CALM = 0.5;
+const MIN_CALM = 0.55;
 
 /**
  * Tesseract's own page analysis wants a flat, level, dark-on-light scan. This finds lines in a photo instead, at
@@ -36,13 +37,17 @@ export function findLines(picture: Picture): Ribbon[] {
   let plane = brightnessOf(picture);
   for (let scale = 1; scale === 1 || Math.max(plane.width, plane.height) >= SMALLEST_SIDE; scale *= 2) {
     const negative = inverted(plane);
-    candidates.push(...darkLines(plane, negative, scale), ...darkLines(negative, plane, scale));
+    // At full size the camera's grain has not been averaged away.
+    const [dark, light] = inkMasks(plane, negative, scale === 1 ? 36 : 24);
+    candidates.push(...darkLines(plane, dark, scale), ...darkLines(negative, light, scale));
     plane = halved(plane);
   }
   const ribbons: Ribbon[] = [];
   for (const { ribbon, promise } of candidates.sort((a, b) => b.promise - a.promise)) {
     if (promise > MIN_PROMISE && !repeats(ribbon, ribbons)) ribbons.push(ribbon);
   }
+  const long = ribbons.filter((ribbon) => aspectOf(ribbon) > 8);
+  requireReadableAmount(long.filter((ribbon, i) => coveredShare(ribbon, long.slice(0, i)) === 0));
   return ribbons;
 }
 
@@ -56,17 +61,17 @@ function repeats(ribbon: Ribbon, others: Ribbon[]): boolean {
   );
 }
 
-function darkLines(plane: Plane, negative: Plane, scale: number): Candidate[] {
-  // At full size the camera's grain has not been averaged away.
-  const letters = findLetters(inkMask(plane, negative, scale === 1 ? 36 : 24));
-  return chainLetters(letters).flatMap((chain) => {
-    const count = sum(chain.map(({ length, size }) => length / size));
-    if (count < 2) return [];
+function darkLines(plane: Plane, mask: Plane, scale: number): Candidate[] {
+  return chainLetters(findLetters(mask)).flatMap((chain) => {
+    const count = sum(chain.map(({ length, size }) => Math.max(1, length / size)));
+    // A mark that stands quite alone may be a one-digit price.
+    const isLone = chain.length === 1 && chain[0].size > 12 && chain[0].neighbours.length < 8;
+    if (count < 2 && !isLone) return [];
     const ribbon = ribbonAround(chain);
     const calm = calmAround(ribbon, plane);
     if (calm < MIN_CALM) return [];
     const unscaled = ribbon.map((rung) => rung.map(([x, y]) => [x * scale, y * scale]) as Rung);
-    return [{ ribbon: unscaled, promise: count * calm ** 2 }];
+    return [{ ribbon: unscaled, promise: (isLone ? Math.max(count, 1.6) : count) * calm ** 2 }];
   });
 }
 
@@ -84,7 +89,11 @@ function calmAround(ribbon: Ribbon, { values, width, height }: Plane): number {
       busy: mean(shades.slice(1).map((shade, i) => Math.abs(shade - shades[i]))),
     };
   };
-  const [above, upper, lower, below] = [0.06, 0.42, 0.6, 0.94].map(walk);
-  if (upper.shade + lower.shade >= above.shade + below.shade) return 0;
-  return 1 - (above.busy + below.busy) / (upper.busy + lower.busy + 1);
+  const [upper, lower] = [0.42, 0.6].map(walk);
+  const edges = [0.05, 0.13, 0.87, 0.95].map(walk);
+  if (upper.shade + lower.shade >= Math.max(edges[0].shade + edges[3].shade, edges[1].shade + edges[2].shade))
+    return 0;
+  // Where lines are set tight, the outer walk runs into the next one.
+  const busyEdges = Math.min(edges[0].busy, edges[1].busy) + Math.min(edges[2].busy, edges[3].busy);
+  return 1 - busyEdges / (upper.busy + lower.busy + 1);
 }

@@ -8,7 +8,8 @@ export interface Letter extends Blob {
   /** Roughly the height of its text. */
   size: number;
   length: number;
-  /** The letters of like size around it. */
+  contrast: number;
+  /** The letters of like size and contrast around it. */
   neighbours: Letter[];
   /** The axis along which the text around it runs. */
   angle: number;
@@ -19,7 +20,7 @@ const SIZES = { least: 6, most: 56 };
 const CELL = 32;
 
 export function findLetters(mask: Plane): Letter[] {
-  const letters = findBlobs(mask, 10).flatMap(asLetter);
+  const letters = findBlobs(mask, 10).flatMap((blob) => asLetter(blob, mask));
   introduceNeighbours(letters, mask.width);
   const votes = new Map(letters.map((letter) => [letter, voteOf(letter)]));
   const votesAround = (letter: Letter): Vote[] =>
@@ -29,14 +30,19 @@ export function findLetters(mask: Plane): Letter[] {
   return letters;
 }
 
-function asLetter(blob: Blob): Letter[] {
+function asLetter(blob: Blob, mask: Plane): Letter[] {
   const bounds = boundsAlong(blob, blob.axis);
   const [length, breadth] = [widthOf(bounds), heightOf(bounds)];
   const isWord = length > 3 * breadth && breadth > 8 && blob.area < 0.7 * length * breadth;
   const size = isWord ? breadth : Math.max(length, breadth);
   if (size < SIZES.least || breadth > SIZES.most || size > 2 * SIZES.most || length > 12 * size) return [];
   const { runs, area, centre, axis } = blob;
-  return [{ runs, area, centre, axis, size, length, neighbours: [], angle: 0 }];
+  const isDot =
+    size > 9 && length < 1.3 * breadth && area > 0.72 * length * breadth && runs.length <= length + 1;
+  if (isDot) return [];
+  const { y, from } = runs[runs.length >> 1];
+  const contrast = mask.values[y * mask.width + from];
+  return [{ runs, area, centre, axis, size, length, contrast, neighbours: [], angle: 0 }];
 }
 
 function introduceNeighbours(letters: Letter[], width: number): void {
@@ -50,7 +56,8 @@ function introduceNeighbours(letters: Letter[], width: number): void {
     for (let y = row - span; y <= row + span; y++) {
       for (let x = Math.max(0, column - span); x <= Math.min(columns - 1, column + span); x++) {
         for (const other of cells.get(y * columns + x) ?? []) {
-          if (ratio(letter.size, other.size) > 3 || distance(letter.centre, other.centre) > reach) continue;
+          const isAlike = ratio(letter.size, other.size) < 3 && ratio(letter.contrast, other.contrast) < 2;
+          if (!isAlike || distance(letter.centre, other.centre) > reach) continue;
           letter.neighbours.push(other);
           other.neighbours.push(letter);
         }

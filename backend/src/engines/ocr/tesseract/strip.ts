@@ -1,9 +1,10 @@
 import { cropRibbon } from '../crop';
 import type { Rect } from '../geometry';
-import { clamp, quantile } from '../numbers';
+import { clamp, mean, median, quantile } from '../numbers';
 import { blankPlane, brightestNearby, brightnessOf, darkestNearby, inverted, type Plane } from '../plane';
 import type { Picture } from '../reader';
 import { aspectOf, covers, partOf, spineAt, type Ribbon } from '../ribbon';
+import { tidy } from './tidy';
 
 const HEIGHT = 48;
 /** All in the strip's pixels. */
@@ -12,7 +13,6 @@ const WIDEST_SPACE = 0.85 * HEIGHT;
 const NARROWEST_SPACE = 0.17 * HEIGHT;
 const END_MARGIN = HEIGHT / 3;
 const FRAME_SLANT = 6;
-const BORDER = 8;
 
 export interface Strip {
   /** Black on white from end to end, which is what Tesseract reads best. */
@@ -41,8 +41,7 @@ export function cutStrip(picture: Picture, found: Ribbon, taken: Ribbon[]): Stri
       );
     });
   });
-  eraseRules(plane);
-  return { plane: bordered(plane, from, to), ribbon: partOf(ribbon, from / plane.width, to / plane.width) };
+  return { plane: tidy(plane, from, to), ribbon: partOf(ribbon, from / plane.width, to / plane.width) };
 }
 
 function hasInk({ values, width }: Plane, { left, top, right, bottom }: Rect): boolean {
@@ -75,14 +74,11 @@ function findEnd(plane: Plane, start: number, step: 1 | -1, isBarred: (x: number
   return start + step * Math.min(reach, lastInk + END_MARGIN);
 }
 
+/** The paper's shade is the commonest in the margins, whatever rules run through them. */
 function isLightOnDark({ values, width }: Plane): boolean {
-  const shade = (...rows: number[]): number => {
-    let total = 0;
-    for (const y of rows)
-      for (let x = LOOK_BEYOND; x < width - LOOK_BEYOND; x++) total += values[y * width + x];
-    return total;
-  };
-  return shade(19, 22, 25, 28) > shade(2, 4, HEIGHT - 5, HEIGHT - 3);
+  const shades = (...rows: number[]): number[] =>
+    rows.flatMap((y) => [...values.subarray(y * width + LOOK_BEYOND, (y + 1) * width - LOOK_BEYOND)]);
+  return mean(shades(19, 24, 29)) > median(shades(0, 3, 6, HEIGHT - 7, HEIGHT - 4, HEIGHT - 1));
 }
 
 function evenOut({ values, width }: Plane): { plane: Plane; paper: Uint8Array; contrast: number } {
@@ -106,24 +102,4 @@ function evenOut({ values, width }: Plane): { plane: Plane; paper: Uint8Array; c
     plane.values[i] = 255 * clamp(1.1 - 1.2 * darkness, 0, 1);
   }
   return { plane, paper, contrast };
-}
-
-/** Underlines and a table's rules: no letter has a level stroke this long. */
-function eraseRules({ values, width }: Plane): void {
-  for (let y = 0; y < HEIGHT; y++) {
-    if (y > 0.15 * HEIGHT && y < 0.74 * HEIGHT) continue;
-    for (let x = 0, from = 0; x <= width; x++) {
-      if (x < width && values[y * width + x] < 170) continue;
-      if (x - from > 1.2 * HEIGHT) values.fill(255, y * width + from, y * width + x);
-      from = x + 1;
-    }
-  }
-}
-
-function bordered({ values, width }: Plane, from: number, to: number): Plane {
-  const plane = blankPlane(to - from + 2 * BORDER, HEIGHT);
-  plane.values.fill(255);
-  for (let y = 0; y < HEIGHT; y++)
-    plane.values.set(values.subarray(y * width + from, y * width + to), y * plane.width + BORDER);
-  return plane;
 }

@@ -1,17 +1,14 @@
-import { widened } from '../plane';
-import type { Reader, TextLine } from '../reader';
+import { CONFIDENCE, type Reader, type TextLine } from '../reader';
 import { aspectOf, coveredShare, covers, partOf, spineAt, type Ribbon } from '../ribbon';
 import { groupByAxis, turnUpright } from '../upright';
 import { findLines } from './find-lines';
 import { loadRecogniser } from './recogniser';
+import { readCarefully } from './second-look';
 import { cutStrip } from './strip';
 
-const LEGIBLE = 0.5;
-const SURE = 0.85;
-/** Narrow and tightly set print often reads better once it is widened. */
-const SECOND_TRY_WIDTH = 1.4;
 /** The candidates come best first, so after this many illegible ones in a row only texture is left. A page of text earns more. */
 const PATIENCE = 12;
+const MOST_OVERLAP = 0.25;
 
 export async function loadTesseractReader(): Promise<Reader> {
   const recognise = await loadRecogniser();
@@ -22,25 +19,28 @@ export async function loadTesseractReader(): Promise<Reader> {
 
     async function read(found: Ribbon): Promise<TextLine> {
       const { plane, ribbon } = cutStrip(picture, found, taken);
-      const first = await recognise(plane);
-      const isHopeless = first.confidence < LEGIBLE && !/\S{4}/.test(first.text);
-      const second =
-        first.confidence > SURE || isHopeless ? first : await recognise(widened(plane, SECOND_TRY_WIDTH));
-      return { ...(second.confidence > first.confidence ? second : first), ribbon };
+      return { ...(await readCarefully(plane, recognise)), ribbon };
+    }
+
+    async function readEach(ribbons: Ribbon[]): Promise<TextLine[]> {
+      const readings: TextLine[] = [];
+      for (const ribbon of ribbons) readings.push(await read(ribbon));
+      return readings;
     }
 
     function keep(line: TextLine): boolean {
-      if (line.confidence < LEGIBLE || coveredShare(line.ribbon, taken) > 0.25) return false;
+      if (line.confidence < CONFIDENCE.legible || coveredShare(line.ribbon, taken) > MOST_OVERLAP)
+        return false;
+      if (taken.some((other) => coveredShare(other, [line.ribbon]) > 0.5)) return false;
       lines.push(line);
       taken.push(line.ribbon);
       return true;
     }
 
-    const found = findLines(picture);
-    for (const group of groupByAxis(found)) {
-      const free = group.filter((ribbon) => coveredShare(ribbon, taken) < 0.25);
-      const probed = await turnUpright(free, (probes) => Promise.all(probes.map(read)));
-      const overlapping = probed.read.filter((line) => !keep(line) && line.confidence >= LEGIBLE);
+    for (const group of groupByAxis(findLines(picture))) {
+      const free = group.filter((ribbon) => coveredShare(ribbon, taken) < MOST_OVERLAP);
+      const probed = await turnUpright(free, readEach);
+      const overlapping = probed.read.filter((line) => !keep(line) && line.confidence >= CONFIDENCE.legible);
       let failures = 0;
       for (const candidate of [...overlapping.map(({ ribbon }) => ribbon), ...probed.unread]) {
         if (cancelled() || failures >= PATIENCE + lines.length) break;
