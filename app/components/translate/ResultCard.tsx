@@ -11,6 +11,7 @@ import { commonWording } from '@/constants/wording/common';
 import { translateWording } from '@/constants/wording/translate';
 import { isLongResult, resultSize } from '@/domain/textSize';
 import { themedStyles, useColors } from '@/hooks/useTheme';
+import { useTypingRoom } from '@/hooks/useTypingRoom';
 import { useWording } from '@/hooks/useWording';
 import { useSettings } from '@/stores/settings';
 import { chooseFormality, useTranslate } from '@/stores/translate';
@@ -60,14 +61,17 @@ export function ResultCard({ result, current }: ResultProps): ReactElement {
   const styles = useStyles();
   const words = useWording(translateWording);
   const formality = useSettings((settings) => settings.formality);
-  // A long text goes last, or its warnings and actions would be screens away.
+  const { cramped } = useTypingRoom();
   const long = isLongResult(result.targetText);
+  // Under a long text its warnings and actions would be screens away. Over a keyboard there is room only for the text.
+  const actionsFirst = long && !cramped;
+  const backCheck = !result.entries?.length && <BackCheck result={result} current={current} />;
   const text = (
     <Dimmable
       current={current}
       role="status"
       aria-busy={!current}
-      style={long ? styles.belowActions : styles.aboveActions}
+      style={[styles.part, actionsFirst && styles.underActions]}
     >
       <SpokenText
         text={result.targetText}
@@ -91,15 +95,16 @@ export function ResultCard({ result, current }: ResultProps): ReactElement {
           />
         )}
       </Heading>
-      {!long && text}
+      {!actionsFirst && text}
       {result.warnings.length > 0 && (
-        <Dimmable current={current} style={styles.aboveActions}>
+        <Dimmable current={current} style={styles.part}>
           <Warnings warnings={result.warnings} />
         </Dimmable>
       )}
-      {!result.entries?.length && <BackCheck result={result} current={current} />}
+      {!actionsFirst && backCheck}
       <ResultActions result={result} current={current} />
-      {long && text}
+      {actionsFirst && text}
+      {actionsFirst && backCheck}
     </Card>
   );
 }
@@ -110,12 +115,13 @@ const useStyles = themedStyles((colors) => ({
     minHeight: sizes.touch,
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     gap: spacing.small,
   },
   progress: { flex: 1, alignItems: 'flex-start' },
-  aboveActions: { paddingBottom: spacing.gap },
-  belowActions: { paddingTop: spacing.margin },
+  part: { paddingBottom: spacing.gap },
+  underActions: { paddingTop: spacing.margin },
   line: { height: 20, marginVertical: 6, borderRadius: radius.round, backgroundColor: colors.deepPeach },
   shortLine: { width: '55%' },
 }));
