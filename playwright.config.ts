@@ -14,6 +14,7 @@ export default defineConfig({
     baseURL,
     viewport: { width: 390, height: 844 },
     locale: 'en-US',
+    serviceWorkers: 'block',
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
     launchOptions: { executablePath: await findBrowser() },

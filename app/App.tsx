@@ -12,6 +12,7 @@ import { deviceClipboard } from '@/services/device/clipboard';
 import { onCrash } from '@/services/device/crashes';
 import { deviceHaptics } from '@/services/device/haptics';
 import { deviceNetwork } from '@/services/device/network';
+import { keepOfflineCopy } from '@/services/device/offlineCopy';
 import { deviceSystem } from '@/services/device/system';
 import { deviceWakeLock } from '@/services/device/wakeLock';
 import { createThumbnails } from '@/services/files/deviceThumbnails';
@@ -57,5 +58,6 @@ provideServices({
   wakeLock: deviceWakeLock,
 });
 void startApp();
+keepOfflineCopy();
 
 export default Root;

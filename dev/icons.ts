@@ -40,5 +40,10 @@ const pictures = {
   'monochrome-icon.png': draw(1024, stencil(58)),
   'splash.png': draw(800, placed(84)),
   'favicon.png': draw(96, peach(22) + placed(104)),
+  // The web build's icons for a home screen. Android may trim a maskable one to a circle four fifths as wide.
+  '../public/icons/square-180.png': draw(180, peach(0) + placed(92)),
+  '../public/icons/rounded-192.png': draw(192, peach(22) + placed(92)),
+  '../public/icons/rounded-512.png': draw(512, peach(22) + placed(92)),
+  '../public/icons/maskable-512.png': draw(512, peach(0) + placed(72)),
 };
 for (const [name, picture] of Object.entries(pictures)) await picture.toFile(join(ASSETS, name));

@@ -6,6 +6,8 @@
     <meta name="color-scheme" content="light dark" />
     <meta name="theme-color" content="#F8F9FA" media="(prefers-color-scheme: light)" />
     <meta name="theme-color" content="#151718" media="(prefers-color-scheme: dark)" />
+    <link rel="manifest" href="/lorito.webmanifest" />
+    <link rel="apple-touch-icon" href="/icons/square-180.png" />
     <title>%WEB_TITLE%</title>
     <style>
       html,

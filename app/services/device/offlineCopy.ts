@@ -1,0 +1,2 @@
+/** A phone's build already holds all of the app. */
+export function keepOfflineCopy(): void {}
