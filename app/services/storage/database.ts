@@ -1,6 +1,14 @@
 import { type Connection, inTransaction } from './connection';
 import { migrate, MIGRATIONS } from './migrations';
 
+const PRAGMAS = `
+  PRAGMA foreign_keys = ON;
+  -- Overwrites deleted words, which would otherwise stay readable in the file.
+  PRAGMA secure_delete = ON;
+  -- In a browser each read is slow, whatever its size. So pages are large, and up to 16 MB of them are kept.
+  PRAGMA page_size = 32768;
+  PRAGMA cache_size = -16000`;
+
 type Work<Result> = (sql: Connection) => Promise<Result>;
 
 /** Runs one piece of work at a time, in the order asked, so that none lands inside another's transaction. */
@@ -34,8 +42,7 @@ export function createDatabase(open: () => Promise<Connection>): Database {
   }
 
   async function prepare(sql: Connection): Promise<void> {
-    // secure_delete overwrites deleted words, which would otherwise stay readable in the file.
-    await sql.execAsync('PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON');
+    await sql.execAsync(PRAGMAS);
     await migrate(sql, MIGRATIONS);
     prepared = true;
   }

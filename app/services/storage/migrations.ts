@@ -31,7 +31,8 @@ const VERSION_1 = `
     warnings TEXT NOT NULL DEFAULT '[]'
   );
 
-  CREATE INDEX translationsByTime ON translations (createdAt) WHERE hidden = 0;
+  -- This one holds the folded text too, so that a search reads only the rows that match.
+  CREATE INDEX translationsByTime ON translations (createdAt, sequence, folded) WHERE hidden = 0;
   CREATE INDEX translationsByType ON translations (sourceType, createdAt) WHERE hidden = 0;
   CREATE INDEX translationsByStar ON translations (starredAt) WHERE hidden = 0 AND starredAt IS NOT NULL;
   CREATE INDEX translationsHidden ON translations (hidden) WHERE hidden = 1;
