@@ -14,11 +14,11 @@ export function failureOfStatus(status: number): FailureCode {
   return 'server';
 }
 
-export type StorageProblem = 'full' | 'locked' | 'otherTab' | 'insecure' | 'newer' | 'failed';
+export type StorageProblem = 'full' | 'locked' | 'otherTab' | 'insecure' | 'newer' | 'damaged' | 'failed';
 
 /** True for a problem that lasts until the user does something, and so gets a banner and not a toast at each save. */
 export function isLasting(problem: StorageProblem): boolean {
-  return problem === 'otherTab' || problem === 'insecure' || problem === 'newer';
+  return ['otherTab', 'insecure', 'newer', 'damaged'].includes(problem);
 }
 
 export class StorageFailure extends Error {
@@ -31,5 +31,6 @@ export class StorageFailure extends Error {
 export function storageProblemOf(error: unknown): StorageProblem {
   if (error instanceof StorageFailure) return error.problem;
   if (/disk is full|quota/i.test(String(error))) return 'full';
+  if (/is not a database|is malformed/i.test(String(error))) return 'damaged';
   return /is locked/i.test(String(error)) ? 'locked' : 'failed';
 }

@@ -17,7 +17,9 @@ function opening(text: string): string {
 }
 
 function lastWords(text: string): string {
-  return text.length > MAX_LEAD ? `…${text.slice(-MAX_LEAD).replace(/^\S* |^\p{Cs}/u, '')}` : text;
+  return text.length > MAX_LEAD
+    ? `…${text.slice(-MAX_LEAD).replace(/^\S* (· )?|^[\uDC00-\uDFFF]/, '')}`
+    : text;
 }
 
 /** One line of a text: its start, or the part around what was searched for. */

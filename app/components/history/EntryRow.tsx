@@ -4,7 +4,6 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
-import { StarButton } from '@/components/translation/StarButton';
 import { AppText } from '@/components/ui/AppText';
 import { spacing } from '@/constants/theme';
 import { historyWording } from '@/constants/wording/history';
@@ -14,7 +13,7 @@ import { useSwipeAway } from '@/hooks/useSwipeAway';
 import { themedStyles, useColors } from '@/hooks/useTheme';
 import { useWording } from '@/hooks/useWording';
 import { deleteEntry } from '@/stores/deletion';
-import { setEntryStarred } from '@/stores/history';
+import { EntryStar } from './EntryStar';
 import { EntrySummary } from './EntrySummary';
 
 interface EntryRowProps extends HistoryView {
@@ -43,6 +42,7 @@ export const EntryRow = memo(function EntryRow(props: EntryRowProps): ReactEleme
         <Animated.View style={[styles.row, slide]}>
           <EntrySummary
             {...props}
+            style={swiping && styles.unpressed}
             // A swipe with a mouse ends in a click.
             onPress={() => !swiping && navigation.navigate('Detail', { id })}
             accessibilityActions={[{ name: 'delete', label: words.delete }]}
@@ -50,7 +50,7 @@ export const EntryRow = memo(function EntryRow(props: EntryRowProps): ReactEleme
               nativeEvent.actionName === 'delete' && deleteEntry(id)
             }
           />
-          <StarButton starred={starred} onToggle={() => void setEntryStarred(id, !starred)} />
+          <EntryStar id={id} starred={starred} />
         </Animated.View>
       </GestureDetector>
     </View>
@@ -59,6 +59,7 @@ export const EntryRow = memo(function EntryRow(props: EntryRowProps): ReactEleme
 
 const useStyles = themedStyles((colors) => ({
   row: { flexDirection: 'row', alignItems: 'center', paddingRight: 6, backgroundColor: colors.card },
+  unpressed: { opacity: 1 },
   behind: {
     flexDirection: 'row',
     alignItems: 'center',

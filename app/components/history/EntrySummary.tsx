@@ -32,7 +32,7 @@ interface EntrySummaryProps extends HistoryView, Omit<TouchableProps, 'children'
 }
 
 /** An entry in three lines, with what was searched for marked. */
-export function EntrySummary({ entry, filter, search, ...rest }: EntrySummaryProps): ReactElement {
+export function EntrySummary({ entry, filter, search, style, ...rest }: EntrySummaryProps): ReactElement {
   const styles = useStyles();
   const words = useWording(historyWording);
   const language = useDevice((device) => device.language);
@@ -40,18 +40,20 @@ export function EntrySummary({ entry, filter, search, ...rest }: EntrySummaryPro
   const target = excerptOf(entry.targetText, search);
   // Starred entries have no day headings.
   const when = formatDate(new Date(entry.createdAt), filter === 'starred' ? 'shortDay' : 'time', language);
-  const doubtful = entry.warnings.length > 0;
-  const facts = [words.directions[entry.sourceLang], words.filters[entry.sourceType], when];
-  const name = [source.join(''), target.join(''), ...facts, ...(doubtful ? [words.doubtful] : [])];
+  const doubt = entry.warnings.length > 0 ? ` · ${words.doubtful}` : '';
+  const facts = `${SHORT_DIRECTIONS[entry.sourceLang]} · ${when}`;
+  // What is written comes first, for voice control. Then what the arrow and the badge mean.
+  const written = [source.join(''), target.join(''), facts + doubt];
+  const name = [...written, words.directions[entry.sourceLang], words.filters[entry.sourceType]];
   return (
-    <Touchable aria-label={name.join(', ')} style={styles.summary} {...rest}>
+    <Touchable aria-label={name.join(', ')} style={[styles.summary, style]} {...rest}>
       <SourceBadge type={entry.sourceType} />
       <View style={styles.lines}>
         <Line excerpt={source} variant="caption" color="quiet" language={entry.sourceLang} />
         <Line excerpt={target} variant="strong" language={entry.targetLang} />
         <AppText variant="small" color="quiet" style={styles.facts}>
-          {SHORT_DIRECTIONS[entry.sourceLang]} · {when}
-          {doubtful && <Text style={styles.doubt}> · {words.doubtful}</Text>}
+          {facts}
+          {doubt !== '' && <Text style={styles.doubt}>{doubt}</Text>}
         </AppText>
       </View>
     </Touchable>

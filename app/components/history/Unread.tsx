@@ -6,10 +6,11 @@ import { commonWording } from '@/constants/wording/common';
 import { failureWording } from '@/constants/wording/failures';
 import { historyWording } from '@/constants/wording/history';
 import type { StorageProblem } from '@/domain/failures';
+import { useShortcuts } from '@/hooks/useShortcuts';
 import { useColors } from '@/hooks/useTheme';
 import { useWording } from '@/hooks/useWording';
 
-const PAST_RETRYING: StorageProblem[] = ['insecure', 'newer'];
+const PAST_RETRYING: StorageProblem[] = ['insecure', 'newer', 'damaged'];
 
 export interface UnreadProps {
   problem?: StorageProblem;
@@ -22,6 +23,7 @@ export function Unread({ problem, retry }: UnreadProps): ReactElement {
   const words = useWording(historyWording);
   const common = useWording(commonWording);
   const { storage } = useWording(failureWording);
+  const { openSettings } = useShortcuts();
   if (!problem)
     return (
       <ActivityIndicator aria-label={words.loading} size="large" color={colors.brand} style={styles.wait} />
@@ -31,6 +33,7 @@ export function Unread({ problem, retry }: UnreadProps): ReactElement {
       {!PAST_RETRYING.includes(problem) && (
         <Button variant="outline" label={common.retry} onPress={() => retry()} />
       )}
+      {problem === 'damaged' && <Button variant="outline" label={common.settings} onPress={openSettings} />}
     </EmptyList>
   );
 }

@@ -24,7 +24,7 @@ export function GenderChoice({ phrase, style }: GenderChoiceProps): ReactElement
     <View {...languageProps('es')} style={[styles.place, style]}>
       <SegmentedControl
         label={words.gender}
-        options={GENDERS.map((value) => ({ value, label: forms[value] }))}
+        options={GENDERS.map((value) => ({ value, label: `${forms[value]} (${value[0]})` }))}
         value={gender}
         onChange={(speakerGender) => changeSettings({ speakerGender })}
       />

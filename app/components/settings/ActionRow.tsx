@@ -15,13 +15,7 @@ interface ActionRowProps extends RowLabelProps {
 export function ActionRow({ icon: Icon, busy, onPress, ...words }: ActionRowProps): ReactElement {
   const ink = useColors()[words.color ?? 'quiet'];
   return (
-    <Touchable
-      aria-label={words.label}
-      accessibilityHint={words.hint}
-      aria-busy={busy}
-      onPress={() => onPress()}
-      style={styles.row}
-    >
+    <Touchable aria-busy={busy} onPress={() => onPress()} style={styles.row}>
       <RowLabel {...words} />
       {busy ? <ActivityIndicator aria-hidden color={ink} /> : <Icon color={ink} size={22} />}
     </Touchable>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { spacing } from '@/constants/theme';
 import { Chip } from './Chip';
@@ -11,8 +11,20 @@ export function ChipPicker<Value extends string>({
   value,
   onChange,
 }: ChoiceProps<Value>): ReactElement {
+  const strip = useRef<ScrollView>(null);
+  const stripWidth = useRef(0);
+  const middles = useRef(new Map<Value | null, number>());
+
+  // Centring the chosen chip shows its neighbours, which a mouse could not scroll to.
+  useEffect(() => {
+    const middle = middles.current.get(value);
+    if (middle) strip.current?.scrollTo({ x: Math.max(0, middle - stripWidth.current / 2) });
+  }, [value]);
+
   return (
     <ScrollView
+      ref={strip}
+      onLayout={({ nativeEvent }) => (stripWidth.current = nativeEvent.layout.width)}
       horizontal
       role="radiogroup"
       aria-label={label}
@@ -27,6 +39,9 @@ export function ChipPicker<Value extends string>({
           label={option.label}
           icon={option.icon}
           selected={option.value === value}
+          onLayout={({ nativeEvent: { layout } }) =>
+            middles.current.set(option.value, layout.x + layout.width / 2)
+          }
           onPress={() => onChange(option.value)}
         />
       ))}

@@ -1,12 +1,14 @@
-import { useScrollToTop } from '@react-navigation/native';
+import { useFocusEffect, useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, useEffect, useRef } from 'react';
+import { type ReactElement, useCallback, useEffect, useRef } from 'react';
 import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 import { spacing } from '@/constants/theme';
-import { useClearOfTabParrot } from '@/hooks/useClearOfTabParrot';
+import { announce } from '@/stores/announcements';
 import { EmptyState, type EmptyStateProps } from './EmptyState';
 import { useBottomClearance } from './Screen';
 
+/** The phones' default. A browser's is twice this, which makes a list slower to open. */
+const DRAW_AHEAD = 250;
 /** Left on, a new first row would be added out of sight. */
 const NO_ANCHOR = { disabled: true };
 
@@ -24,6 +26,7 @@ export function List<Item>({ subject, ...rest }: ListProps<Item>): ReactElement 
   return (
     <FlashList
       ref={list}
+      drawDistance={DRAW_AHEAD}
       keyboardShouldPersistTaps="handled"
       onScrollBeginDrag={Keyboard.dismiss}
       maintainVisibleContentPosition={NO_ANCHOR}
@@ -36,6 +39,7 @@ export function List<Item>({ subject, ...rest }: ListProps<Item>): ReactElement 
 
 /** Stands in for a list that has nothing to show. */
 export function EmptyList(props: EmptyStateProps): ReactElement {
+  useFocusEffect(useCallback(() => announce(props.title), [props.title]));
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"

@@ -25,7 +25,7 @@ export const historyWording = defineWording({
     empty: {
       all: {
         title: 'Your translations will appear here',
-        hint: 'They stay on this device and open with no signal.',
+        hint: 'They open even with no signal.',
       },
       starred: {
         title: 'Nothing starred yet',
@@ -88,7 +88,7 @@ export const historyWording = defineWording({
     empty: {
       all: {
         title: 'Tus traducciones aparecerán aquí',
-        hint: 'Se quedan en este dispositivo y se abren sin señal.',
+        hint: 'Se abren incluso sin señal.',
       },
       starred: {
         title: 'Aún no hay destacados',

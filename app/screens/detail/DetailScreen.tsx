@@ -2,11 +2,11 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, useCallback } from 'react';
+import { EntryStar } from '@/components/history/EntryStar';
 import { OriginalCard, TranslationCard } from '@/components/history/EntryTexts';
 import { MissingScreen } from '@/components/history/MissingScreen';
 import { Origin } from '@/components/history/Origin';
 import { Thumbnail } from '@/components/history/Thumbnail';
-import { StarButton } from '@/components/translation/StarButton';
 import { Button } from '@/components/ui/Button';
 import { Header } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
@@ -17,7 +17,6 @@ import { useWording } from '@/hooks/useWording';
 import type { StackParams } from '@/navigation/routes';
 import type { Services } from '@/services';
 import { deleteEntry } from '@/stores/deletion';
-import { setEntryStarred } from '@/stores/history';
 
 export function DetailScreen({
   route,
@@ -37,7 +36,7 @@ export function DetailScreen({
   };
   const header = (
     <Header title={words.detail.title} onBack={navigation.goBack}>
-      <StarButton starred={entry.starred} onToggle={() => void setEntryStarred(id, !entry.starred)} />
+      <EntryStar id={id} starred={entry.starred} />
       <IconButton icon={Trash} label={words.delete} onPress={leaveAndDelete} />
     </Header>
   );

@@ -28,7 +28,7 @@ export function PhrasebookScreen(): ReactElement {
       <TextButton
         icon={ArrowLeftRight}
         label={SHORT_DIRECTIONS[book.source]}
-        aria-label={common.swapLanguages}
+        aria-label={`${SHORT_DIRECTIONS[book.source]}, ${common.swapLanguages}`}
         onPress={book.swap}
         style={{ marginRight: spacing.small }}
       />

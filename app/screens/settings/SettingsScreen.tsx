@@ -33,7 +33,7 @@ export function SettingsScreen(): ReactElement {
         <SettingSwitch setting="diagnostics" {...words.diagnostics} />
       </Section>
       <DataSection />
-      <Touchable aria-label={words.about.label} onPress={() => navigation.navigate('About')}>
+      <Touchable onPress={() => navigation.navigate('About')}>
         <ParrotNote pose="idle" {...words.about}>
           <ChevronRight color={colors.text} size={22} />
         </ParrotNote>

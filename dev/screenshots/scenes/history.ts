@@ -54,7 +54,7 @@ export const scenes: Scenes = {
   async damaged(stage) {
     await storeDatabase(stage.page, Buffer.alloc(8192, 'damaged'));
     await stage.open('/history');
-    await stage.see('Retry', 'Reintentar');
+    await stage.see('damaged', 'dañado');
     await stage.shoot('unreadable');
   },
 };

@@ -7,7 +7,7 @@ export const scenes: Scenes = {
     await stage.find('radio', 'Pharmacy', 'Farmacia').click();
     await stage.shoot('topic');
     await search.fill('allergic');
-    await stage.find('radio', 'alérgica').click();
+    await stage.find('radio', /alérgica/).click();
     await stage.shoot('search');
     await stage.press(/penicilina/);
     await stage.shoot('large');
@@ -15,7 +15,7 @@ export const scenes: Scenes = {
     await search.fill('zeppelin');
     await stage.shoot('no-matches');
     await stage.find('radio', 'Emergencies', 'Emergencias').click();
-    await stage.press('Swap languages', 'Intercambiar idiomas');
+    await stage.press(/^EN → ES/);
     await stage.shoot('swapped');
   },
 };
