@@ -5,6 +5,7 @@ import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 import { spacing } from '@/constants/theme';
 import { announce } from '@/stores/announcements';
 import { EmptyState, type EmptyStateProps } from './EmptyState';
+import { PausedWhenHidden } from './PausedWhenHidden';
 import { useBottomClearance } from './Screen';
 
 /** The phones' default. A browser's is twice this, which makes a list slower to open. */
@@ -24,16 +25,17 @@ export function List<Item>({ subject, ...rest }: ListProps<Item>): ReactElement 
   useScrollToTop(list);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [subject]);
   return (
-    <FlashList
-      ref={list}
-      drawDistance={DRAW_AHEAD}
-      keyboardShouldPersistTaps="handled"
-      onScrollBeginDrag={Keyboard.dismiss}
-      maintainVisibleContentPosition={NO_ANCHOR}
-      contentContainerStyle={{ paddingBottom: useBottomClearance() }}
-      {...scrollerProps}
-      {...rest}
-    />
+    <PausedWhenHidden>
+      <FlashList
+        ref={list}
+        drawDistance={DRAW_AHEAD}
+        keyboardShouldPersistTaps="handled"
+        onScrollBeginDrag={Keyboard.dismiss}
+        maintainVisibleContentPosition={NO_ANCHOR}
+        contentContainerStyle={{ paddingBottom: useBottomClearance() }}
+        {...rest}
+      />
+    </PausedWhenHidden>
   );
 }
 

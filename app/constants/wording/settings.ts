@@ -2,8 +2,8 @@ import { defineWording } from './define';
 
 /** Each voice says its own language, whatever the phone's. */
 export const VOICE_SAMPLES = {
-  es: 'Hola, soy Lorito. Gracias por escuchar mi voz.',
-  en: 'Hello, I’m Lorito. This is how I sound.',
+  es: 'Hola, soy Lorito y esta es mi voz.',
+  en: 'Hello, I’m Lorito, and this is how I sound.',
 };
 
 export const settingsWording = defineWording({
