@@ -97,3 +97,9 @@ export function storedThumbnails(page: Page, added: Record<string, string> = {})
     return paths.result;
   }, added);
 }
+
+/** The rows that a query finds in the SQLite file as it stands. */
+export async function queryStored(page: Page, sql: string): Promise<unknown[][]> {
+  const database = await openSqlite(await storedDatabase(page));
+  return database.exec(sql).at(0)?.values ?? [];
+}
