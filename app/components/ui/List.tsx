@@ -3,6 +3,7 @@ import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flas
 import { type ReactElement, useCallback, useEffect, useRef } from 'react';
 import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 import { spacing } from '@/constants/theme';
+import { useClearOfTabParrot } from '@/hooks/useClearOfTabParrot';
 import { announce } from '@/stores/announcements';
 import { EmptyState, type EmptyStateProps } from './EmptyState';
 import { PausedWhenHidden } from './PausedWhenHidden';
@@ -33,6 +34,7 @@ export function List<Item>({ subject, ...rest }: ListProps<Item>): ReactElement 
         onScrollBeginDrag={Keyboard.dismiss}
         maintainVisibleContentPosition={NO_ANCHOR}
         contentContainerStyle={{ paddingBottom: useBottomClearance() }}
+        {...scrollerProps}
         {...rest}
       />
     </PausedWhenHidden>
