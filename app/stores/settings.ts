@@ -31,5 +31,5 @@ export function changeSettings(changes: Partial<Settings>): void {
 
 export async function eraseSettings(): Promise<void> {
   await services().preferences.removeItem(STORAGE_KEY);
-  useSettings.setState(DEFAULT_SETTINGS);
+  useSettings.setState(DEFAULT_SETTINGS, true);
 }
