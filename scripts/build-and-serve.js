@@ -17,4 +17,10 @@ if (serving && !isWebBuildFresh()) {
   run('npm run build:web');
 }
 
+// npm hands a SIGTERM to its shell, and Debian's dies of it without handing it on.
+const shell = process.ppid;
+setInterval(() => {
+  if (process.ppid !== shell) process.kill(process.pid, 'SIGTERM');
+}, 250).unref();
+
 await import('../backend/dist/main.js');
