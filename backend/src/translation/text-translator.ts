@@ -73,7 +73,7 @@ function detailOf(
     ).values(),
   ];
   const entries = dictionary?.lookUp(masked, source) ?? [];
-  const inTarget = entries.length === 0 && guessMaskedLanguage(masked, dictionary?.knows) === target;
+  const inTarget = entries.length === 0 && (guessMaskedLanguage(masked) ?? guessMaskedLanguage(masked, dictionary?.knows)) === target;
   return {
     ...(inTarget && { looksLike: target }),
     ...(warnings.length > 0 && { warnings }),

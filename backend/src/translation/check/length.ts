@@ -5,7 +5,7 @@ import { excerptFrom, type Reading } from './reading';
 
 /** In standard deviations. A translation that also has fewer clauses is doubted sooner. */
 const TOO_SHORT = -4;
-const TOO_SHORT_WITH_FEWER_CLAUSES = -1.75;
+const TOO_SHORT_WITH_FEWER_CLAUSES = -1.8;
 const TOO_LONG = 4.5;
 const SPANISH_BULK = 1.08;
 /** A word counts for this much on top of its letters. */

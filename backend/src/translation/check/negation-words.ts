@@ -17,6 +17,11 @@ export const NEGATOR = patterns(
 /** After another negator in their clause these only agree with it: "no veo nada". */
 export const AGREEING = /^(?:nunca|jamas|nada|nadie|ningun[oa]?|ni|tampoco|nor)$/;
 
+/** What comes before one of those when it negates a verb by itself: "que nadie vio", but not "veo nada". */
+export const BEFORE_VERB = /(?:^|[^a-z ] ?|\b(?:que|pero|y|porque|si|cuando|aunque|casi|ya|yo|el|ella|usted|tu|a|en|de|por|para|con|bajo|hoy|aqui) )$/;
+/** English that may translate one of them wherever it stands. */
+export const NEGATES_NO_VERB = /\b(?:no|none|nothing|nobody|nowhere|neither|not (?:even|a|one|at))\b/;
+
 /** The "no" that answers a question, and negates no verb. */
 export const ANSWER_NO = patterns(
   '(?:no|nope|nah)(?=[,.;:!?]|$|_(?:thanks|thank|sir|i|it|we|you|he|she|they|that|no)\\b)',
@@ -29,7 +34,7 @@ export const IDLE = patterns(
   not_(?:only|just) why_don't (?:don't|wouldn't)_mind can't_wait if_not nothing_but no_(?:more|longer|later|less|fewer)_than`,
   `(?<=¿|,_)no\\? no\\.?_?\\d o_no sin_(?:duda|querer|parar|cesar|falta|importar|peligro|problemas?|compromiso)
   no_(?:solo|solamente|mas|importa|hay_de_que|dudes?|pasa_nada|tanto|me_digas?|vaya_a|(?:tard|dej|par)[a-z]{1,4}_(?:de|en))
-  (?:de|que|por)_nada nada_mas (?:si|como)_no(?=[,.!]|$) hasta_que_no a_no_ser por_que_no (?:que|como)_(?:nunca|nadie)(?=[,.!]|$)`,
+  (?:de|que|por|la|antes_de_[a-z]{2,15})_nada que_jamas no_(?:es|son)_mas_que nada_mas (?:si|como)_no(?=[,.!]|$) hasta_que_no a_no_ser por_que_no (?:que|como)_(?:nunca|nadie)(?=[,.!]|$)`,
 );
 
 /**
@@ -38,10 +43,10 @@ export const IDLE = patterns(
  */
 export const IMPLIED = [
   patterns(
-    `un(?!der|i[tvofq]|cle\\b|til|less)[a-z]{3,} non[a-z]* dis(?:l|ag|ab|all|cont|hon|reg|sat|ob|app?r)[a-z]+ (?!unless|bless)[a-z]{2,}less(?:ly|ness)?
+    `un(?!der|i[tvofq]|cle\\b|til|less)[a-z-]{3,} non[a-z]* dis(?:l|ag|ab|all|cont|hon|reg|sat|ob|app?r)[a-z]+ (?!unless|bless)[a-z]{2,}less(?:ly|ness)?
     i(?:mpos|mpat|mpol|mprop|lleg|rre|nval|ncorr|ncomp|nsuf|nad|nacc|nact|nab|ncap|nexp|nedi|neli|nvis|nappr|neff|ndef|nev|nfreq)[a-z]+
     misund[a-z]+ asymptomatic`,
-    `des(?:con|emp|af|ag|ap|hon|ig|ob|ord|prot)[a-z]{3,} asintomatic[oa]s? exent[oa]s?
+    `des(?:con|emp|af|ag|ap|hon|ig|ob|ord|prot)[a-z]{3,} asintomatic[oa]s? exent[oa]s? nul[oa]
     i(?:mpos|mpac|mprob|mpre[dv]|leg|rre|nval|nco[rmn]|nsuf|nad|nac|ncap|nex|nvis|nap|nef|nde[fs]|nev|nneces|nutil|njust|nseg|nus|nes[tp]|nalam|ndol|ncier|nmov|limit|nofen|nolv|nfel)[a-z]*`,
   ),
   patterns(
@@ -49,7 +54,7 @@ export const IMPLIED = [
     'a_menos salvo excepto en_lugar contrario',
   ),
   patterns(
-    'lack[a-z]* miss(?:ed|ing) fail(?:s|ed|ing|ure)? absen[a-z]+ zero (?:sold|r[au]n|running|runs)_out',
+    'lack[a-z]* miss(?:e[ds]|ing) fail(?:s|ed|ing|ure)? absen[a-z]+ zero (?:sold|r[au]n|running|runs)_out',
     'falt[a-z]+ carec[a-z]+ ausen[a-z]+ cero agot[a-z]+ se_acab[a-z]+ fall[oa][a-z]{0,3} fracas[a-z]+',
   ),
   patterns(
@@ -64,6 +69,7 @@ export const IMPLIED = [
 export const SAID_NEGATIVELY = [
   patterns('[a-z]*free out plain black still flat lost blank blind clear bare nonstop decaf', 'sin'),
   patterns('out_of gone', 'no_(?:[a-z]+_)?(?:quedan?|hay|tenemos|tengo|esta[a-z]*)'),
+  patterns('or', '(?<=[,;]_)ni'),
   patterns('only just', 'mas_que sino'),
   patterns('(?:keep|stay)_(?:off|out|away|clear) kept|keeps?_[a-z]+_(?:from|awake|up)', 'no prohibid[oa]'),
   patterns('down dead broken out off', 'no_(?:funciona[n]?|sirve[n]?|prende|enciende|hay)'),

@@ -1,5 +1,5 @@
 import { fold, type Language, type Warning } from '@lorito/contract';
-import { AGREEING, ANSWER_NO, IDLE, IMPLIED, NEGATOR, SAID_NEGATIVELY } from './negation-words';
+import { AGREEING, ANSWER_NO, BEFORE_VERB, IDLE, IMPLIED, NEGATES_NO_VERB, NEGATOR, SAID_NEGATIVELY } from './negation-words';
 import { excerptFrom, type Reading } from './reading';
 
 const CLAUSE_BREAK = /[;:.!?]|\b(?:and|but|because|y|pero|porque|asi que|cuando)\b/;
@@ -11,13 +11,16 @@ interface Negations {
   /** Negators that may or may not be matched by one: those that agree with another, and idle ones. */
   optional: number;
   answersNo: boolean;
+  /** True of "coma nada", which lacks its "no". */
+  stranded: boolean;
   count(words: Record<Language, RegExp>): number;
 }
 
 /** Finds a "not" that was lost or added. */
 export function checkNegation(source: Reading, translation: Reading): Warning[] {
   const [ours, theirs] = [negationsIn(source), negationsIn(translation)];
-  if (covers(ours, theirs) && covers(theirs, ours)) return [];
+  const losesItsNo = theirs.stranded && !NEGATES_NO_VERB.test(fold(source.text));
+  if (covers(ours, theirs) && covers(theirs, ours) && !losesItsNo) return [];
   return [{ kind: 'negation', excerpt: excerptFrom(source, ours.places.at(-1) ?? 0) }];
 }
 
@@ -53,6 +56,7 @@ function negationsIn({ text, language }: Reading): Negations {
       count(IDLE) +
       negators.filter((negator) => /^(?:ni|nor)$/.test(negator[0]) && !leading.includes(negator)).length,
     answersNo: negating !== meant,
+    stranded: leading.some(({ 0: word, index }) => /^n(?:ada|i)/.test(word) && !BEFORE_VERB.test(folded.slice(0, index)) && !/\b(?:no|sin) /.test(folded.slice(0, index))),
     count,
   };
 }

@@ -24,7 +24,7 @@ const ENGLISH_ORDINAL = /(?:first|second|third|th)$/;
 const VAGUE = / (?:m|b)illones$|^(?:you|the|l[oa]s) (?:two|dos)$/;
 const HALVES = wordSet('half medio media');
 /** Words that may stand between a number and its unit. */
-const BEFORE_UNIT = wordSet('de of a an more extra additional whole full level fl fluid square business us');
+const BEFORE_UNIT = wordSet('de of a an and half more extra additional whole full level fl fluid square business us');
 
 export function readQuantities(sentence: string, tokens: Token[], language: Language): Quantity[] {
   const quantities: Quantity[] = [];
@@ -132,7 +132,7 @@ function readOther({ text }: Token, language: Language): Figure | undefined {
 function unitToken(tokens: Token[], at: number, after: number, language: Language): Token | undefined {
   if (language === 'en' && /^(?:once|twice)$/.test(tokens[at].text)) return tokens[at];
   const sign = tokens[at].attached && /^[$€£]$/.test(tokens[at - 1].text) ? tokens[at - 1] : undefined;
-  for (let next = after; next < after + 3 && tokens[next]?.attached; next++) {
+  for (let next = after; next < after + 4 && tokens[next]?.attached; next++) {
     const unit = unitOf(tokens[next].text, language);
     // In "$5 a day" and "two a day" the day is not what is counted.
     const isRate = unit?.kind === 'period' && next > after && /^an?$/.test(tokens[next - 1].text);

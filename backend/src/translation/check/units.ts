@@ -16,11 +16,12 @@ export function checkUnits(
   { pairs, missing }: NumberMatch,
 ): Warning[] {
   const ours = unitsIn(source);
-  if (ours.size === 0) return [];
+  if (ours.size === 0 && pairs.length === 0) return [];
   const theirs = unitsIn(translation);
 
   const changed = pairs.filter(([quantity, partner]) => {
-    if (!quantity.unit || !isFirm(quantity)) return false;
+    if (!isFirm(quantity)) return false;
+    if (!quantity.unit) return isFirm(partner) && partner.unit && !ours.has(partner.unit) && !mayGoUnsaid(partner, translation);
     if (partner.unit && isFirm(partner))
       return partner.unit !== quantity.unit || losesEvery(quantity, source, translation);
     return isFirm(partner) && !theirs.has(quantity.unit) && !mayGoUnsaid(quantity, source);
