@@ -2,7 +2,7 @@
  * Measures the check on reference translations: how often it warns on a sound one, and how often it catches a
  * fault planted in one that it passed.
  *
- *   npx tsx dev/measure-check.ts [--show sound|KIND] PAIRS.tsv…
+ *   npm run measure:check -- [--show sound|KIND] PAIRS.tsv…
  *
  * Each line of a file is English, a tab, and Spanish. --show prints the false alarms, or one kind's misses.
  */

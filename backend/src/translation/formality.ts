@@ -9,7 +9,11 @@ const IMPERSONAL = new RegExp(
   'g',
 );
 const ADDRESSES = new RegExp(
-  whole(anyOf('usted t[uú] tus te ti contigo tuy[oa]s? disculp[ae] oiga oye ¿(?:me|nos)_(?:puede|podría|trae|da|presta)s?')),
+  whole(
+    anyOf(
+      'usted t[uú] tus te ti contigo tuy[oa]s? disculp[ae] oiga oye ¿(?:me|nos)_(?:puede|podría|trae|da|presta)s?',
+    ),
+  ),
   'i',
 );
 /** "¿Tienen…?" asks a business and not a person. */
@@ -19,7 +23,8 @@ const OPENING_VERB = new RegExp(
   'g',
 );
 /** Signs and labels give their orders with an infinitive or with "se". */
-const IMPERSONAL_ORDER = /^\W*(?:favor de )?(?:no )?(?:[a-z]+[aei]r(?:se|l[oa]s?)?|prohibido|se (?:prohibe|ruega|solicita))\b/;
+const IMPERSONAL_ORDER =
+  /^\W*(?:favor de )?(?:no )?(?:[a-z]+[aei]r(?:se|l[oa]s?)?|prohibido|se (?:prohibe|ruega|solicita))\b/;
 
 /** Whether tú and usted would read differently, judged from the wording: translating twice would double the cost. */
 export function formalityMatters(english: string, spanish: string): boolean {

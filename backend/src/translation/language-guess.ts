@@ -1,7 +1,7 @@
 import { fold, otherLanguage, type Language } from '@lorito/contract';
 import { cleanCharacters } from './clean/characters';
 import { protect } from './protect/literals';
-import { COMMON_WORDS, GIVEN_NAMES, WORDS_OF_EITHER } from './word-lists';
+import { COMMON_WORDS, GIVEN_NAMES, WORD_NAMES, WORDS_OF_EITHER } from './word-lists';
 import { anyOf, startsUpper, whole, wordsOf } from './words';
 
 /** Whether a larger word list than our own has a word. */
@@ -13,6 +13,9 @@ const TYPICAL_SPELLING: Record<Language, RegExp> = {
   en: /th|sh|ck|gh|ph|w|oo|ou|ss|tt|ff|pp|mm|'[st]$|^s[ptclmn]|(?:ing|tion|ture|[^aeiou]y|[tkgpf])s?$|[^st]ed$/,
   es: /[ñáéíóú]|^ll|(?:cion|dad|mente|iento|[ai]d[oa]|ando|iendo|ill[oa]|it[oa]|er[oa]|[ai]r?i[oa]|os[oa]|ndo|z[oa]|j[oa]|rse)s?$|ciones$/,
 };
+
+/** A word list lacks rarer words, and many of this shape are both English and a form of a Spanish word: "probe", "lunar". */
+const COULD_BE_EITHER = /^.{1,3}$|^[a-jl-vxz]*(?:[^aeio]e|al|id)$/i;
 
 /** Places that both languages call by these names. */
 const PLACE = new RegExp(
@@ -42,10 +45,11 @@ export function guessMaskedLanguage(masked: string, knows?: Knows): Language | u
     if (WORDS_OF_EITHER.has(folded) || GIVEN_NAMES.has(folded)) return;
     if (word.length === 1 && words.length === 1) return;
     const mayBeName = startsUpper(word) && word !== word.toUpperCase();
+    if (mayBeName && WORD_NAMES.has(folded)) return;
     const weight = mayBeName && capitalsMarkNames && index > 0 ? 0.25 : 1;
     const listed =
       onlyLanguage((language) => COMMON_WORDS[language].has(folded)) ??
-      (knows && word.length > 2
+      (knows && !COULD_BE_EITHER.test(word)
         ? onlyLanguage((language) => knows(word.toLowerCase(), language))
         : undefined);
     const spelt = listed ?? onlyLanguage((language) => TYPICAL_SPELLING[language].test(word.toLowerCase()));
@@ -55,6 +59,11 @@ export function guessMaskedLanguage(masked: string, knows?: Knows): Language | u
   return LANGUAGES.find(
     (language) => evidence[language] >= Math.max(1, MARGIN * evidence[otherLanguage(language)]),
   );
+}
+
+/** The same, but the larger word list is asked only when our own leaves it open. */
+export function guessQuickly(masked: string, knows?: Knows): Language | undefined {
+  return guessMaskedLanguage(masked) ?? guessMaskedLanguage(masked, knows);
 }
 
 /** Stricter than a guess: most of the words are everyday words of this language, and none is of the other's alone. */

@@ -1,6 +1,6 @@
 import { tidyPunctuation } from './clean/sentence';
 import type { Context } from './context';
-import type { Answer } from './glossary';
+import type { Answer, Hint } from './glossary';
 import { matchClauseEnds } from './restore/ends';
 import { restoreCapitals } from './restore/letters';
 import { capitalise, startsUpper, trailing } from './words';
@@ -32,4 +32,14 @@ function fromDictionary(
     dictionary.lookUp(headword, source).some(({ partOfSpeech }) => partOfSpeech !== 'noun');
   if (isSentence) return undefined;
   return matchClauseEnds(ending, startsUpper(written) ? capitalise(translation) : translation, target);
+}
+
+/** A lone plural noun has no listed answer and no context, so the model is told which sense the word card shows first. */
+export function hintsFor(text: string, context: Context): Hint[] {
+  const { dictionary, glossary, source, region } = context;
+  const hints = glossary?.hints(text, context) ?? [];
+  if (hints.length > 0 || !/^\p{L}+s$/u.test(text)) return hints;
+  const entry = dictionary?.lookUp(text, source)[0];
+  const meaning = entry?.partOfSpeech === 'noun' && dictionary?.answer(entry.headword, source, region);
+  return meaning ? [{ term: text, meaning }] : [];
 }

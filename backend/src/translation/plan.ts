@@ -4,7 +4,7 @@ import { spellDates } from './clean/dates';
 import { cleanSentence } from './clean/sentence';
 import type { Context } from './context';
 import { isSurelyIn } from './language-guess';
-import { lookUp } from './look-up';
+import { hintsFor, lookUp } from './look-up';
 import { hasPlaceholdersEnough, toPlaceholders } from './protect/placeholders';
 import { localiseNumbers } from './restore/numbers';
 import { splitText } from './split';
@@ -54,7 +54,7 @@ function carryOver(text: string, { source, target, region }: Context): Finished 
 }
 
 function planSentence(written: string, context: Context, isClause: boolean): Part[] {
-  const { engine, glossary, source, target, formality, region } = context;
+  const { engine, source, target, formality, region } = context;
   const inHalves = (): Part[] => planPieces(refine(halve(written), peelEdges), context, true);
   if (written.length > NEVER_FITS || !hasPlaceholdersEnough(written)) return inHalves();
 
@@ -66,7 +66,7 @@ function planSentence(written: string, context: Context, isClause: boolean): Par
   const text = toPlaceholders(cleaned);
   if (!engine.fits(text)) return inHalves();
   const style = target === 'es' ? { formality, region } : {};
-  return [{ written, isClause, sentence: { text, target, ...style, hints: glossary?.hints(text, context) } }];
+  return [{ written, isClause, sentence: { text, target, ...style, hints: hintsFor(text, context) } }];
 }
 
 /** A bare number is a price only after something that the glossary lists: "Room 12" and "May 15" stay whole. */

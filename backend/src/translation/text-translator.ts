@@ -2,7 +2,7 @@ import type { TranslateReply, TranslateRequest, TranslationDetail, Warning } fro
 import { cleanCharacters } from './clean/characters';
 import { ambiguousDates } from './clean/dates';
 import type { Context, Resources } from './context';
-import { guessMaskedLanguage } from './language-guess';
+import { guessQuickly } from './language-guess';
 import { isPending, planText, type Finished, type Part } from './plan';
 import { protect, type Protected } from './protect/literals';
 import { translateAndRepair } from './repair';
@@ -73,7 +73,7 @@ function detailOf(
     ).values(),
   ];
   const entries = dictionary?.lookUp(masked, source) ?? [];
-  const inTarget = entries.length === 0 && (guessMaskedLanguage(masked) ?? guessMaskedLanguage(masked, dictionary?.knows)) === target;
+  const inTarget = entries.length === 0 && guessQuickly(masked, dictionary?.knows) === target;
   return {
     ...(inTarget && { looksLike: target }),
     ...(warnings.length > 0 && { warnings }),

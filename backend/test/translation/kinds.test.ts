@@ -110,6 +110,11 @@ test("a glossary's term goes to the model as a hint", async () => {
   expect(translated[0].hints).toEqual([{ term: 'carpeta', meaning: 'folder' }]);
 });
 
+test('a lone plural is hinted with its singular', async () => {
+  const { translated } = await translate('en', 'elbows', { elbows: 'codos' }, { dictionary });
+  expect(translated[0].hints).toEqual([{ term: 'elbows', meaning: 'codo' }]);
+});
+
 test('a word gets its card, and a sentence none', async () => {
   expect((await translate('en', 'elbow', MODEL, { dictionary })).entries[0].headword).toBe('elbow');
   expect((await translate('en', 'The tap drips.', MODEL, { dictionary })).entries).toBeUndefined();

@@ -40,8 +40,11 @@ test.each([
   ['es', 'Nieves Calle firmó ayer.', ['Nieves Calle']],
   ['es', 'Pregunte por la señora Blanco.', ['Blanco']],
   ['es', 'Consuelo vive arriba.', ['Consuelo']],
+  ['en', 'Joy and Mark live on Cherry Street.', ['Joy', 'Mark', 'Cherry']],
+  ['en', 'April and May are wet.', []],
+  ['es', 'Dormimos en el hostal Dos Lunas.', ['Dos Lunas']],
   ['es', 'Dolores de espalda', []],
   ['es', 'Llame a la Cruz Roja.', []],
-])('%s: the people in "%s" are %j', (language, text, names) => {
+])('%s: the names in "%s" are %j', (language, text, names) => {
   expect(findNames(text, language).map(({ start, end }) => text.slice(start, end))).toEqual(names);
 });

@@ -29,6 +29,23 @@ test('a number is not put back beside another unit', async () => {
   expect([text, warnings]).toEqual(['Camine 8 kilómetros.', [{ kind: 'number', excerpt: '5 miles' }]]);
 });
 
+test('a number that may have been worked out is left alone', async () => {
+  const script = { 'Buy two dozen rolls.': 'Compre 24 panecillos.' };
+  expect((await translate('en', 'Buy two dozen rolls.', script)).text).toBe('Compre 24 panecillos.');
+});
+
+test.each([
+  ['Give him 5 ml every other day.', undefined],
+  ['Give him 5 mg every other day.', [{ kind: 'dose', excerpt: '5 ml' }]],
+])("a hint's own wording is not a fault, and hides none: %s", async (english, warnings) => {
+  const glossary = {
+    answer: () => undefined,
+    hints: () => [{ term: 'un día sí y otro no', meaning: 'every other day' }],
+  };
+  const text = 'Dele 5 ml un día sí y otro no.';
+  expect((await translate('es', text, { [text]: english }, { glossary })).warnings).toEqual(warnings);
+});
+
 test('the likeliest alternative that passes is taken', async () => {
   const script = { "Don't crush it.": ['Tritúrelo.', 'Aplástelo.', 'No lo triture.', 'No lo aplaste.'] };
   await expectRepaired("Don't crush it.", script, 'No lo triture.');

@@ -84,6 +84,13 @@ test('a sentence that is already in the target language stays', async () => {
   expect(text).toBe('Es tarde. Ya es muy tarde.');
 });
 
+test('a word of the target language is not translated backwards', async () => {
+  expect(await translate('en', 'cerveza', { cerveza: 'beer' })).toMatchObject({
+    text: 'cerveza',
+    looksLike: 'es',
+  });
+});
+
 describe('style', () => {
   test('is usted and Latin American unless asked otherwise', async () => {
     const styleOf = async (request) => (await translate('en', 'Sit here.', {}, request)).translated[0];

@@ -6,7 +6,7 @@ import { isEcho } from './echo';
 import { checkCompleteness, isFarTooLong } from './length';
 import { repeatsItself } from './loops';
 import { checkNegation } from './negation';
-import { checkNumbers, matchNumbers } from './numbers';
+import { checkNumbers, checkSign, matchNumbers } from './numbers';
 import { excerptFrom, read, type Reading } from './reading';
 import { checkUnits } from './units';
 
@@ -18,6 +18,7 @@ export function findFaults(source: Reading, { text, finished }: Candidate): Warn
     found ? [{ kind, excerpt: excerptFrom(source, 0) }] : [];
   return [
     ...checkNumbers(source, numbers),
+    ...checkSign(source, translation),
     ...checkUnits(source, translation, numbers),
     ...checkNegation(source, translation),
     ...checkContrasts(source, translation),

@@ -4,9 +4,9 @@ import { wordSet } from '../words';
 import { excerptFrom, type Reading } from './reading';
 
 /** In standard deviations. A translation that also has fewer clauses is doubted sooner. */
-const TOO_SHORT = -4;
-const TOO_SHORT_WITH_FEWER_CLAUSES = -1.8;
-const TOO_LONG = 4.5;
+const TOO_SHORT = -3.4;
+const TOO_SHORT_WITH_FEWER_CLAUSES = -1.7;
+const TOO_LONG = 4;
 const SPANISH_BULK = 1.08;
 /** A word counts for this much on top of its letters. */
 const WORD_BULK = 5;
@@ -19,7 +19,8 @@ const SMALL_WORDS: Record<Language, Set<string>> = {
   es: wordSet('el la los las un una de del a al que se me te le lo nos les en por para es esta ha han he'),
 };
 
-const CLAUSE_MARK = /[,;:.?!] |\(| - | (?:and|but|or|so|because|y|e|pero|sino|o|u|ni|porque) /g;
+const CLAUSE_MARK =
+  /[,;:.?!] |\(| - | (?:and|but|or|so|because|y|e|pero|sino|o|u|ni|porque) (?!medi[oa]\b|a half)/g;
 
 /** How much a sentence says, by a measure that changes little in translation. A number is one word however it is written. */
 function bulkOf({ tokens, quantities, language }: Reading): number {
@@ -35,12 +36,19 @@ function bulkOf({ tokens, quantities, language }: Reading): number {
 /** How far a translation is from the length expected of it, in standard deviations. Short sentences vary more. */
 function deviation(source: Reading, translation: Reading): number {
   const expected = bulkOf(source);
-  return Math.log(bulkOf(translation) / expected) / Math.sqrt(0.002 + 1.3 / expected);
+  return Math.log(bulkOf(translation) / expected) / Math.sqrt(0.005 + 1.3 / expected);
+}
+
+/** The "y" of "treinta y dos" is not one. */
+function countClauseMarks({ text, quantities }: Reading): number {
+  return [...text.matchAll(CLAUSE_MARK)].filter(
+    ({ index }) => !quantities.some(({ start, end }) => start < index && index < end),
+  ).length;
 }
 
 /** Finds a translation too short to hold all of its source. */
 export function checkCompleteness(source: Reading, translation: Reading): Warning[] {
-  const [ours, theirs] = [source, translation].map(({ text }) => text.match(CLAUSE_MARK)?.length ?? 0);
+  const [ours, theirs] = [source, translation].map(countClauseMarks);
   if (deviation(source, translation) > (theirs < ours ? TOO_SHORT_WITH_FEWER_CLAUSES : TOO_SHORT)) return [];
   // A model most often stops early.
   const last = splitClauses(source.text).findLast(({ kept }) => !kept)?.text ?? source.text;

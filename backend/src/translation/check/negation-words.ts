@@ -18,7 +18,8 @@ export const NEGATOR = patterns(
 export const AGREEING = /^(?:nunca|jamas|nada|nadie|ningun[oa]?|ni|tampoco|nor)$/;
 
 /** What comes before one of those when it negates a verb by itself: "que nadie vio", but not "veo nada". */
-export const BEFORE_VERB = /(?:^|[^a-z ] ?|\b(?:que|pero|y|porque|si|cuando|aunque|casi|ya|yo|el|ella|usted|tu|a|en|de|por|para|con|bajo|hoy|aqui) )$/;
+export const BEFORE_VERB =
+  /(?:^|[^a-z ] ?|\b(?:que|pero|y|porque|si|cuando|aunque|casi|ya|yo|el|ella|usted|tu|a|en|de|por|para|con|bajo|hoy|aqui) )$/;
 /** English that may translate one of them wherever it stands. */
 export const NEGATES_NO_VERB = /\b(?:no|none|nothing|nobody|nowhere|neither|not (?:even|a|one|at))\b/;
 
@@ -32,9 +33,9 @@ export const ANSWER_NO = patterns(
 export const IDLE = patterns(
   `(?<=,_)[a-z]{2,6}n't_[a-z]{1,5}\\? no\\.?_?\\d or_not no_(?:matter|wonder|doubt|way|problem|worries|sooner) never_mind
   not_(?:only|just) why_don't (?:don't|wouldn't)_mind can't_wait if_not nothing_but no_(?:more|longer|later|less|fewer)_than`,
-  `(?<=¿|,_)no\\? no\\.?_?\\d o_no sin_(?:duda|querer|parar|cesar|falta|importar|peligro|problemas?|compromiso)
+  `(?<=¿|,_)no\\? no\\.?_?\\d o_no sin_(?:dudas?|lugar_a|vida|querer|parar|cesar|falta|importar|peligro|problemas?|compromiso)
   no_(?:solo|solamente|mas|importa|hay_de_que|dudes?|pasa_nada|tanto|me_digas?|vaya_a|(?:tard|dej|par)[a-z]{1,4}_(?:de|en))
-  (?:de|que|por|la|antes_de_[a-z]{2,15})_nada que_jamas no_(?:es|son)_mas_que nada_mas (?:si|como)_no(?=[,.!]|$) hasta_que_no a_no_ser por_que_no (?:que|como)_(?:nunca|nadie)(?=[,.!]|$)`,
+  (?:de|que|por|la|antes_de_[a-z]{2,15})_nada que_jamas (?<=(?:mas|mejor|peor)_(?:[a-z]{1,15}_)?)que_(?:nunca|nadie|ningun[oa]?) no_(?:es|son)_mas_que nada_mas (?:si|como)_no(?=[,.!]|$) hasta_que_no a_no_ser por_que_no (?:que|como)_(?:nunca|nadie)(?=[,.!]|$)`,
 );
 
 /**
@@ -59,7 +60,7 @@ export const IMPLIED = [
   ),
   patterns(
     'avoid[a-z]* refus[a-z]* den(?:y|ie[sd]) prevent[a-z]* ban(?:s|ned)? prohibit(?:s|ing)? forb(?:ids?|ade) ignor[a-z]+ skip declin[a-z]+',
-    'evit[a-z]+ imp[ie]d[a-z]+ nieg[a-z]+ neg(?:o|ar|aron|ado) prohib(?:ir|io|ieron) rechaz[a-z]+ ignor[a-z]+ preven[a-z]+',
+    'evit[a-z]+ imp[ie]d[a-z]+ nieg[a-z]+ neg(?:o|ar|aron|ado) prohib(?:ir[a-z]*|i[oa]|ieron|icion) rechaz[a-z]+ ignor[a-z]+ preven[a-z]+',
   ),
   patterns('hardly barely scarcely rare(?:ly)? seldom few', 'apenas rar[oa]s? (?<!un_)poc[oa]s?'),
   patterns('wrong mistaken', 'equivoc[a-z]+ mal'),

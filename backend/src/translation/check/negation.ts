@@ -1,5 +1,14 @@
 import { fold, type Language, type Warning } from '@lorito/contract';
-import { AGREEING, ANSWER_NO, BEFORE_VERB, IDLE, IMPLIED, NEGATES_NO_VERB, NEGATOR, SAID_NEGATIVELY } from './negation-words';
+import {
+  AGREEING,
+  ANSWER_NO,
+  BEFORE_VERB,
+  IDLE,
+  IMPLIED,
+  NEGATES_NO_VERB,
+  NEGATOR,
+  SAID_NEGATIVELY,
+} from './negation-words';
 import { excerptFrom, type Reading } from './reading';
 
 const CLAUSE_BREAK = /[;:.!?]|\b(?:and|but|because|y|pero|porque|asi que|cuando)\b/;
@@ -56,7 +65,12 @@ function negationsIn({ text, language }: Reading): Negations {
       count(IDLE) +
       negators.filter((negator) => /^(?:ni|nor)$/.test(negator[0]) && !leading.includes(negator)).length,
     answersNo: negating !== meant,
-    stranded: leading.some(({ 0: word, index }) => /^n(?:ada|i)/.test(word) && !BEFORE_VERB.test(folded.slice(0, index)) && !/\b(?:no|sin) /.test(folded.slice(0, index))),
+    stranded: leading.some(
+      ({ 0: word, index }) =>
+        /^n(?:ada|i)/.test(word) &&
+        !BEFORE_VERB.test(folded.slice(0, index)) &&
+        !/\b(?:no|sin) /.test(folded.slice(0, index)),
+    ),
     count,
   };
 }

@@ -120,3 +120,11 @@ function runsOf(quantities: Quantity[]): Quantity[][] {
   }
   return runs.filter((run) => run.some(({ form }) => form !== 'digits'));
 }
+
+const NEGATIVE = /(?<![^\s(])-\d+(?:[.,]\d+)?/;
+
+export function checkSign(source: Reading, { text }: Reading): Warning[] {
+  const negative = NEGATIVE.exec(source.text);
+  const keepsSign = /-\d|\b(?:minus|negative|below|menos|bajo cero|negativos?)\b/i.test(text);
+  return negative && !keepsSign ? [{ kind: 'number', excerpt: negative[0] }] : [];
+}

@@ -3,6 +3,7 @@ import { CARDINALS, LOOSE_NUMBERS, SCALES } from '../numbers/number-words';
 import { valuesOf } from '../numbers/numerals';
 import { unitOf, type Unit } from '../numbers/units';
 import { wordSet, type Span } from '../words';
+import { inPhrase } from './phrasings';
 import type { Token } from './tokens';
 
 /** A number in a sentence, in digits or in words. */
@@ -24,7 +25,9 @@ const ENGLISH_ORDINAL = /(?:first|second|third|th)$/;
 const VAGUE = / (?:m|b)illones$|^(?:you|the|l[oa]s) (?:two|dos)$/;
 const HALVES = wordSet('half medio media');
 /** Words that may stand between a number and its unit. */
-const BEFORE_UNIT = wordSet('de of a an and half more extra additional whole full level fl fluid square business us');
+const BEFORE_UNIT = wordSet(
+  'de of a an and half more extra additional whole full level fl fluid square business us',
+);
 
 export function readQuantities(sentence: string, tokens: Token[], language: Language): Quantity[] {
   const quantities: Quantity[] = [];
@@ -42,11 +45,11 @@ export function readQuantities(sentence: string, tokens: Token[], language: Lang
     const unit = named && unitOf(named.text, language);
     // "Una" and "media" are surely numbers when they count a dose.
     const counts = unit?.kind === 'dose' && (CARDINALS[language].has(first.text) || HALVES.has(first.text));
+    const form = figure.form === 'loose' && counts ? 'special' : figure.form;
     quantities.push({
       start: first.start,
       end: last.end,
-      values: figure.values,
-      form: figure.form === 'loose' && counts ? 'special' : figure.form,
+      ...inPhrase({ values: figure.values, form }, sentence, first.start, last.end),
       unit,
       excerpt: sentence.slice(
         Math.min(first.start, (named ?? first).start),

@@ -21,7 +21,8 @@ export function checkUnits(
 
   const changed = pairs.filter(([quantity, partner]) => {
     if (!isFirm(quantity)) return false;
-    if (!quantity.unit) return isFirm(partner) && partner.unit && !ours.has(partner.unit) && !mayGoUnsaid(partner, translation);
+    if (!quantity.unit)
+      return isFirm(partner) && partner.unit && !ours.has(partner.unit) && !mayGoUnsaid(partner, translation);
     if (partner.unit && isFirm(partner))
       return partner.unit !== quantity.unit || losesEvery(quantity, source, translation);
     return isFirm(partner) && !theirs.has(quantity.unit) && !mayGoUnsaid(quantity, source);

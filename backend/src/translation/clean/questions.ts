@@ -21,9 +21,12 @@ const ASKS: Record<Language, RegExp> = {
       donde_(?:${SPANISH_VERB}|vives?|eres|vas?) cual(?:es)?_(?:es|son) quien_(?:es|eres)
       cuanto_(?:cuesta[n]?|vale[n]?|es|tarda|falta|tiempo|le_debo) cuant[oa]s_(?:anos|veces|dias|personas)
       como_(?:esta[ns]?$|esta_usted|te_llamas|se_llama|se_dice|se_escribe|se_llega|llego_al?|puedo)
-      que_(?:horas?|tal|significa|paso$|pasa$|haces|es_es[to]+) cuando_(?:vienes|llegas|vuelves)$`)}\\b`,
+      que_(?:horas?|tal|significa|paso$|pasa$|haces|es_es[to]+) cuando_(?:vienes|llegas|vuelves)$
+      (?:me|nos)_(?:puede|podria)[ns]?_[a-z]+[aei]r`)}\\b`,
   ),
 };
+/** Recognisers write accents. "Qué", "cómo" and "cuánto" may open an exclamation, but these do not. */
+const ASKS_BY_ACCENT = new RegExp(`^${GREETING}${PREPOSITION}(?:a?dónde|cuándo|cuál|quién|por qué)`, 'i');
 /** Longer speech is likely to hold more than the question, and the model punctuates it. */
 const MAX_QUESTION_WORDS = 12;
 
@@ -65,5 +68,6 @@ export function openQuestion(sentence: string): string {
 function isUnmarkedQuestion(sentence: string, language: Language): boolean {
   if (/[?!]|[.,:;"]$/.test(sentence)) return false;
   if (sentence.includes('¿')) return true;
-  return ASKS[language].test(fold(sentence)) && wordsOf(sentence).length <= MAX_QUESTION_WORDS;
+  const asks = ASKS[language].test(fold(sentence)) || ASKS_BY_ACCENT.test(sentence);
+  return asks && wordsOf(sentence).length <= MAX_QUESTION_WORDS;
 }

@@ -19,7 +19,8 @@ export function respell(sentence: string, language: Language): string {
   return sentence.replace(TYPED[language], (typed, start: number) => {
     const lower = typed.toLowerCase();
     const meant = meaningOf(lower, language);
-    if (meant === lower) return typed;
+    // An abbreviation with its own full stop, such as "appt.", is one that the model knows.
+    if (meant === lower || sentence.startsWith('. ', start + typed.length)) return typed;
     // Any other capital marks a name, an acronym or a code: "Nina", "TB", "B4".
     const opensSentence = start <= 1 && typed === capitalise(lower) && !/\d/.test(typed);
     if (typed !== lower && !opensSentence) return typed;
@@ -55,7 +56,6 @@ function isMeantAsLetter(sentence: string, start: number, language: Language): b
     labelsSomething(sentence, start) ||
     /(?:\d|\b(?:an?|the|la|una|con)) $/.test(before) ||
     (/x/i.test(sentence[start]) && /^ \d/.test(after)) ||
-    (start === 0 && after.startsWith('.')) ||
     neighbours.some((letter) => letter !== undefined && !isWord(letter.toLowerCase()))
   );
 }

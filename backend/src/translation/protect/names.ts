@@ -14,6 +14,14 @@ const NAMING = `name_is name's surname_is me_llamo te_llamas nombre_es apellido_
 const endingIn = (words: string): RegExp => new RegExp(`(?<![${LETTER}])${anyOf(words)}\\.? $`);
 const AFTER_INTRODUCTION = endingIn(`${TITLES} ${NAMING}`);
 const AFTER_PERSON = endingIn(`${RELATIVES} soy i'm i_am with con tell ask call`);
+/** A street or a business must keep the name that is on its sign. */
+const AFTER_KIND_OF_PLACE = endingIn(
+  'calle avenida av colonia hotel hostal restaurante? bar cafeteria taqueria farmacia tienda',
+);
+const BEFORE_KIND_OF_PLACE = new RegExp(
+  `^(?!First|Second|Third|[A-Z][a-z]+th )(?:${NAME_WORD} ){1,3}(?=${whole(anyOf('Street St Avenue Ave Road Lane Hotel Motel Inn Restaurant Diner Pub'))})`,
+);
+const AND_ANOTHER = /^ (?:and|y|e) ([A-ZÁ][a-zá-ú]+)/;
 /** Saints, monarchs and things named after people have a name in each language. */
 const AFTER_HONOUR = endingIn(
   'saint st san santa santo king queen prince princess pope rey reina principe papa lake the el la los las del al',
@@ -30,28 +38,36 @@ const NO_SURNAME =
   park bridge center centre hotel institute foundation stadium international national memorial day island islands
   roja santo solar`);
 
-/** Where a sentence names people. It errs towards finding none, since a name that is found is never translated. */
+/** Where a sentence names people, streets and businesses. It errs towards finding none, since a name that is found is never translated. */
 export function findNames(sentence: string, language: Language): Span[] {
-  const names: Span[] = [];
-  for (const { 0: run, index } of sentence.matchAll(CAPITALISED_RUN)) {
-    const words = fold(run).split(/[ -]/);
-    let start = index;
-    for (const [place, word] of words.entries()) {
-      const name = [word, ...surnames(words.slice(place + 1), language)];
-      const span = { start, end: start + name.join(' ').length };
-      if (isName(name, span, sentence, language)) {
-        names.push(span);
-        break;
-      }
-      start += word.length + 1;
-    }
-  }
-  return names;
+  return [...sentence.matchAll(CAPITALISED_RUN)].flatMap(
+    ({ 0: run, index }) => placeIn(run, sentence, index) ?? personIn(run, sentence, index, language) ?? [],
+  );
 }
 
 /** Whether a name is due at this place, as after "Mrs." or "me llamo". */
 export function followsIntroduction(sentence: string, start: number): boolean {
   return AFTER_INTRODUCTION.test(textBefore(sentence, start));
+}
+
+function placeIn(run: string, sentence: string, start: number): Span | undefined {
+  if (sentence[start - 1] !== ' ') return undefined;
+  const name = AFTER_KIND_OF_PLACE.test(textBefore(sentence, start))
+    ? run
+    : BEFORE_KIND_OF_PLACE.exec(run)?.[0].trim();
+  return name && !isHeading(sentence) ? { start, end: start + name.length } : undefined;
+}
+
+function personIn(run: string, sentence: string, runStart: number, language: Language): Span | undefined {
+  const words = fold(run).split(/[ -]/);
+  let start = runStart;
+  for (const [place, word] of words.entries()) {
+    const name = [word, ...surnames(words.slice(place + 1), language)];
+    const span = { start, end: start + name.join(' ').length };
+    if (isName(name, span, sentence, language)) return span;
+    start += word.length + 1;
+  }
+  return undefined;
 }
 
 function textBefore(sentence: string, start: number): string {
@@ -74,6 +90,8 @@ function isName(words: string[], { start, end }: Span, sentence: string, languag
   if (!WORD_NAMES.has(first) || isHeading(sentence)) return false;
   if (AFTER_PERSON.test(before)) return true;
 
+  const partner = fold(AND_ANOTHER.exec(sentence.slice(end))?.[1] ?? '');
+  if (GIVEN_NAMES.has(partner) || (WORD_NAMES.has(partner) && !MONTHS_AND_DAYS.has(partner))) return true;
   const acts = BEFORE_PERSONAL_VERB[language].test(fold(sentence.slice(end, end + 24)));
   if (MONTHS_AND_DAYS.has(first)) return acts && second !== undefined;
   if (/[a-z,] $/.test(before)) return true;

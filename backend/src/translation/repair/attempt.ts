@@ -1,7 +1,7 @@
-import type { Warning } from '@lorito/contract';
-import type { Candidate } from '../../engines/translation/engine';
+import { fold, type Warning } from '@lorito/contract';
+import type { Candidate, Hint } from '../../engines/translation/engine';
 import { findFaults } from '../check';
-import type { Reading } from '../check/reading';
+import { read, type Reading } from '../check/reading';
 import { mendNumbers, mendPlaceholders } from './mend';
 
 /** A translation of one sentence, and what the check finds wrong with it. */
@@ -32,12 +32,32 @@ export function bestOf(attempts: Attempt[]): Attempt {
 }
 
 /** Checks what the model wrote, and mends it where that helps. */
-export function judge(source: Reading, { text: written, finished }: Candidate): Attempt {
-  const check = (text: string): Attempt => ({ text, faults: findFaults(source, { text, finished }) });
+export function judge(source: Reading, hints: Hint[], { text: written, finished }: Candidate): Attempt {
+  const check = (text: string): Attempt => ({
+    text,
+    faults: faultsBeyondHints(source, hints, { text, finished }),
+  });
   const plain = check(mendPlaceholders(source.text, written));
   if (plain.faults.length === 0) return plain;
   const text = mendNumbers(source, plain.text);
   const mended = text === plain.text ? plain : check(text);
   // The source's number beside another unit would be worse than what the model wrote.
   return mended.faults.some(({ kind }) => OF_QUANTITY.includes(kind)) ? plain : bestOf([plain, mended]);
+}
+
+/** A glossary's term and its meaning may rightly differ in a number or a "no": "un día sí y otro no" is "every other day". */
+function faultsBeyondHints(source: Reading, hints: Hint[], candidate: Candidate): Warning[] {
+  const faults = findFaults(source, candidate);
+  const taken =
+    faults.length > 0 ? hints.filter(({ meaning }) => fold(candidate.text).includes(fold(meaning))) : [];
+  if (taken.length === 0) return faults;
+  const rest = taken.map(({ term }) => term).reduce(withNeutralWord, source.text);
+  const text = taken.map(({ meaning }) => meaning).reduce(withNeutralWord, candidate.text);
+  const remaining = findFaults(read(rest, source.language), { ...candidate, text });
+  return faults.filter(({ kind }) => remaining.some((fault) => fault.kind === kind));
+}
+
+function withNeutralWord(text: string, phrase: string): string {
+  const start = fold(text).indexOf(fold(phrase));
+  return start < 0 ? text : `${text.slice(0, start)}idea${text.slice(start + phrase.length)}`;
 }

@@ -1,5 +1,5 @@
 import { otherLanguage } from '@lorito/contract';
-import type { Sentence, TranslationEngine } from '../../engines/translation/engine';
+import type { Candidate, Sentence, TranslationEngine } from '../../engines/translation/engine';
 import { read, type Reading } from '../check/reading';
 import { bestOf, harmOf, judge, type Attempt } from './attempt';
 import { appendLostPlaceholders, cutLoop } from './mend';
@@ -8,6 +8,7 @@ import { rewordingsOf } from './rewordings';
 interface Job {
   sentence: Sentence;
   source: Reading;
+  attempt(candidate: Candidate): Attempt;
   best: Attempt;
 }
 
@@ -23,7 +24,8 @@ export async function translateAndRepair(
   const candidates = await engine.translate(sentences, signal);
   const jobs = sentences.map((sentence, index): Job => {
     const source = read(sentence.text, otherLanguage(sentence.target));
-    return { sentence, source, best: judge(source, candidates[index]) };
+    const attempt = (candidate: Candidate): Attempt => judge(source, sentence.hints ?? [], candidate);
+    return { sentence, source, attempt, best: attempt(candidates[index]) };
   });
   const chosen = withinBudget(jobs.filter(fails));
   for (const repair of [searchWider, reword]) {
@@ -51,7 +53,7 @@ async function searchWider(engine: TranslationEngine, jobs: Job[], signal?: Abor
     signal,
   );
   jobs.forEach((job, index) => {
-    job.best = bestOf([job.best, ...alternatives[index].map((candidate) => judge(job.source, candidate))]);
+    job.best = bestOf([job.best, ...alternatives[index].map(job.attempt)]);
   });
 }
 
@@ -76,7 +78,7 @@ async function reword(engine: TranslationEngine, jobs: Job[], signal?: AbortSign
       text: assemble(parts.map(({ text }) => text)),
       finished: parts.every(({ finished }) => finished),
     };
-    job.best = bestOf([job.best, judge(job.source, whole)]);
+    job.best = bestOf([job.best, job.attempt(whole)]);
   }
 }
 

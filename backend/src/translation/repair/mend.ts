@@ -5,9 +5,15 @@ import type { Quantity } from '../check/quantities';
 import { read, type Reading } from '../check/reading';
 import { writeNumeral } from '../numbers/numerals';
 import { PLACEHOLDER, placeholdersIn } from '../protect/placeholders';
-import { replaceSpans, trailing } from '../words';
+import { anyOf, replaceSpans, trailing, whole } from '../words';
 
-/** Repairs that need no second look by the model. */
+/** With these, a right translation may hold another number: "two dozen" is 24, and "5 grand" is 5000. */
+const RESTATES = new RegExp(
+  `${whole(
+    anyOf(`dozens? decades? centur(?:y|ies) grand pairs? half quarters? thirds? stone
+      docenas? decenas? decadas? siglos? pares medi[oa] cuartos? tercios? quincenas? [a-z]+mestres? lucas`),
+  )}|\\d ?[kmb]\\b| (?:and|or|to|y|o|a) [a-z]+ (?:hundred|thousand|mil)\\b`,
+);
 
 /** Writes the source's number over one that the model miscopied, where it is plain which became which. */
 export function mendNumbers(source: Reading, translation: string): string {
@@ -17,6 +23,7 @@ export function mendNumbers(source: Reading, translation: string): string {
   const forms: Quantity['form'][] = missing.length === 1 ? ['digits', 'words'] : ['digits'];
   if (
     missing.length !== invented.length ||
+    RESTATES.test(fold(`${source.text} ${translation}`)) ||
     ![...missing, ...invented].every(({ form }) => forms.includes(form))
   ) {
     return translation;

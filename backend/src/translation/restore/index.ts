@@ -1,5 +1,7 @@
+import type { Language } from '@lorito/contract';
 import type { Context } from '../context';
 import { formalityMatters } from '../formality';
+import { guessQuickly } from '../language-guess';
 import type { Finished, Pending } from '../plan';
 import { fromPlaceholders } from '../protect/placeholders';
 import type { Attempt } from '../repair/attempt';
@@ -11,8 +13,10 @@ import { localiseNumbers } from './numbers';
 export function restore(
   { written, sentence, isClause }: Pending,
   { text, faults }: Attempt,
-  { source, target, region }: Context,
+  context: Context,
 ): Finished {
+  const { source, target, region } = context;
+  if (wentBackwards(written, text, context)) return { translation: written };
   const asWritten = (plain: string): string => fromPlaceholders(restoreCapitals(written, plain), written);
   const faithful = localiseNumbers(sentence.text, restoreNames(sentence.text, text, source), target, region);
   // Cleaning may have found a question in speech.
@@ -25,4 +29,14 @@ export function restore(
     warnings: faults.map(({ kind, excerpt }) => ({ kind, excerpt: asWritten(excerpt) })),
     formalityMatters: target === 'es' && formalityMatters(sentence.text, text),
   };
+}
+
+/** Given words that are already in the target language, the model is apt to translate them the other way. */
+function wentBackwards(
+  written: string,
+  translation: string,
+  { source, target, dictionary }: Context,
+): boolean {
+  const guess = (text: string): Language | undefined => guessQuickly(text, dictionary?.knows);
+  return guess(written) === target && guess(translation) === source;
 }
