@@ -15,9 +15,10 @@ interface SearchFieldProps {
   label: string;
   value: string;
   onChange: (value: string) => void;
+  onFocus?: () => void;
 }
 
-export function SearchField({ label, value, onChange }: SearchFieldProps): ReactElement {
+export function SearchField({ label, value, onChange, onFocus }: SearchFieldProps): ReactElement {
   const words = useWording(commonWording);
   return (
     <Card style={styles.box}>
@@ -28,6 +29,7 @@ export function SearchField({ label, value, onChange }: SearchFieldProps): React
         placeholder={label}
         value={value}
         onChangeText={onChange}
+        onFocus={onFocus}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"

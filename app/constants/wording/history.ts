@@ -53,7 +53,7 @@ export const historyWording = defineWording({
           ? 'There is nothing unstarred to delete.'
           : `This deletes ${translations(count)} and can’t be undone.`,
       alsoStarred: 'Also delete starred',
-      starredKept: (count: number) => `Otherwise ${translations(count)} will stay`,
+      starredKept: (count: number) => `Otherwise you keep ${count}`,
       confirm: 'Clear',
       done: 'History cleared',
     },
@@ -122,7 +122,7 @@ export const historyWording = defineWording({
           ? 'No hay nada sin destacar que borrar.'
           : `Esto borra ${traducciones(count)} y no se puede deshacer.`,
       alsoStarred: 'Borrar también los destacados',
-      starredKept: (count) => `Si no, conservarás ${traducciones(count)}`,
+      starredKept: (count) => `Si no, conservarás ${count}`,
       confirm: 'Borrar',
       done: 'Historial borrado',
     },

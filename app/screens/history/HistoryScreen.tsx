@@ -17,6 +17,7 @@ import { HISTORY_FILTERS } from '@/domain/historyList';
 import { useHistoryList } from '@/hooks/useHistoryList';
 import { useHistoryView } from '@/hooks/useHistoryView';
 import { useWording } from '@/hooks/useWording';
+import { warmSearch } from '@/stores/historyPages';
 
 export function HistoryScreen(): ReactElement {
   const words = useWording(historyWording);
@@ -42,7 +43,7 @@ export function HistoryScreen(): ReactElement {
   return (
     <Screen layout="bare" header={header}>
       <ListControls>
-        <SearchField label={words.search} value={view.search} onChange={view.setSearch} />
+        <SearchField label={words.search} value={view.search} onChange={view.setSearch} onFocus={warmSearch} />
         <ChipPicker label={words.filter} options={filters} value={view.filter} onChange={view.setFilter} />
         <SavingOffBanner />
       </ListControls>

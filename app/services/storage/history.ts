@@ -31,6 +31,8 @@ export interface HistoryRepository {
   get(id: string): Promise<Translation | null>;
   /** Newest first; under the Starred filter, most recently starred first. */
   list(query: HistoryQuery): Promise<Translation[]>;
+  /** Reads all that a search scans into SQLite's cache, so that the first search is as quick as the next. */
+  warmSearch(): Promise<unknown>;
   totals(): Promise<HistoryTotals>;
   setStarred(id: string, starred: boolean): Promise<void>;
   isTextStarred(text: TextPair): Promise<boolean>;
@@ -89,6 +91,9 @@ export function createHistoryRepository(database: Database, newId: () => string)
     get: (id) => database.read((sql) => selectEntry(sql, 'AND id = ?', [id])),
 
     list: (query) => database.read((sql) => selectEntries(sql, ...listClauses(query))),
+
+    // Folded text has no capital letter, so this scan runs to the end.
+    warmSearch: () => database.read((sql) => selectEntry(sql, `AND instr(folded, 'X') ${NEWEST_FIRST}`, [])),
 
     totals: () =>
       database.read(async (sql) => {

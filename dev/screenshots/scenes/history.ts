@@ -23,6 +23,7 @@ export const scenes: Scenes = {
     await page.mouse.up();
     await stage.see('Undo', 'Deshacer');
     await stage.shoot('undo');
+    await page.getByRole('alert').waitFor({ state: 'hidden' });
     await stage.press('Clear history', 'Borrar historial');
     await stage.shoot('clear');
   },
