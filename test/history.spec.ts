@@ -105,8 +105,7 @@ test('Detail shows the photo after a reload, and speaks, copies, stars and delet
   await expect(page).toHaveURL(/history\/sign$/);
   await page.reload();
 
-  const photo = page.getByRole('img', { name: 'Photo of the original' });
-  await expect(photo.locator('img').last()).toHaveJSProperty('naturalWidth', 400);
+  await expect(page.getByAltText('Photo of the original')).toHaveJSProperty('naturalWidth', 400);
   for (const [part, text, voice] of [
     ['original', 'Prohibido fumar', 'es-MX'],
     ['translation', 'No smoking', 'en-US'],

@@ -7,7 +7,9 @@ const currentRevision = (): number => useHistoryRevision.getState().revision;
 
 /** For the moment between tapping the search field and typing. A failure shows when the search itself runs. */
 export function warmSearch(): void {
-  services().history.warmSearch().catch(() => undefined);
+  services()
+    .history.warmSearch()
+    .catch(() => undefined);
 }
 
 /** Makes a reader of a view's first `count` entries. Until the history changes, it fetches only those it lacks. */

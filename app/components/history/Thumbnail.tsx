@@ -16,11 +16,11 @@ export function Thumbnail({ path }: { path: string }): ReactElement | null {
   );
   if (uri === null || problem) return null;
   return (
-    <View accessible role="img" aria-label={photo} accessibilityIgnoresInvertColors style={styles.frame}>
+    <View accessibilityIgnoresInvertColors style={styles.frame}>
       {uri && (
         <>
           <Image source={{ uri }} blurRadius={20} style={[StyleSheet.absoluteFill, styles.blur]} />
-          <Image source={{ uri }} resizeMode="contain" style={StyleSheet.absoluteFill} />
+          <Image accessible role="img" aria-label={photo} source={{ uri }} resizeMode="contain" style={StyleSheet.absoluteFill} />
         </>
       )}
     </View>

@@ -22,7 +22,13 @@ export function CheckRow({ value, onChange, ...words }: SwitchRowProps): ReactEl
 }
 
 const useStyles = themedStyles((colors) => ({
-  row: { minHeight: sizes.button, flexDirection: 'row', alignItems: 'center', gap: spacing.gap, paddingVertical: spacing.tiny },
+  row: {
+    minHeight: sizes.button,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.gap,
+    paddingVertical: spacing.tiny,
+  },
   box: {
     width: 26,
     height: 26,

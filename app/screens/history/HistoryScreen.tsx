@@ -43,7 +43,12 @@ export function HistoryScreen(): ReactElement {
   return (
     <Screen layout="bare" header={header}>
       <ListControls>
-        <SearchField label={words.search} value={view.search} onChange={view.setSearch} onFocus={warmSearch} />
+        <SearchField
+          label={words.search}
+          value={view.search}
+          onChange={view.setSearch}
+          onFocus={warmSearch}
+        />
         <ChipPicker label={words.filter} options={filters} value={view.filter} onChange={view.setFilter} />
         <SavingOffBanner />
       </ListControls>
