@@ -20,7 +20,14 @@ export function Thumbnail({ path }: { path: string }): ReactElement | null {
       {uri && (
         <>
           <Image source={{ uri }} blurRadius={20} style={[StyleSheet.absoluteFill, styles.blur]} />
-          <Image accessible role="img" aria-label={photo} source={{ uri }} resizeMode="contain" style={StyleSheet.absoluteFill} />
+          <Image
+            accessible
+            role="img"
+            aria-label={photo}
+            source={{ uri }}
+            resizeMode="contain"
+            style={StyleSheet.absoluteFill}
+          />
         </>
       )}
     </View>

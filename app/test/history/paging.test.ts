@@ -23,3 +23,16 @@ test('an entry saved while a page loads makes no row show twice', async () => {
   void changeHistory(() => save('N'));
   expect(await letters(4)).toBe('Nabc');
 });
+
+test('warming the search scans the index that a search uses, to its end', async () => {
+  const { history, sqlite } = await startWithFakes();
+  await save('X');
+  const reads = jest.spyOn(sqlite, 'getAllAsync');
+
+  expect(await history.warmSearch()).toBeNull();
+
+  const [sql] = reads.mock.lastCall!;
+  expect(JSON.stringify(await sqlite.getAllAsync(`EXPLAIN QUERY PLAN ${sql}`))).toContain(
+    'translationsByTime',
+  );
+});
