@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import { type ReactElement, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { LargePhrase } from '@/components/phrasebook/LargePhrase';
 import { PhraseGrid } from '@/components/phrasebook/PhraseGrid';
 import { TopicPicker } from '@/components/phrasebook/TopicPicker';
@@ -23,11 +24,13 @@ export function PhrasebookScreen(): ReactElement {
   const common = useWording(commonWording);
   const book = usePhrasebook();
   const [shown, setShown] = useState<Phrase | null>(null);
+  // Enlarged, the title leaves room for the swap icon alone.
+  const largeText = useWindowDimensions().fontScale > 1;
   const header = (
     <Header title={common.phrasebook} onBack={useNavigation().goBack}>
       <TextButton
         icon={ArrowLeftRight}
-        label={SHORT_DIRECTIONS[book.source]}
+        label={largeText ? '' : SHORT_DIRECTIONS[book.source]}
         aria-label={`${SHORT_DIRECTIONS[book.source]}, ${common.swapLanguages}`}
         onPress={book.swap}
         style={{ marginRight: spacing.small }}
