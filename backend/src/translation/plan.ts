@@ -5,6 +5,7 @@ import { cleanSentence } from './clean/sentence';
 import type { Context } from './context';
 import { isSurelyIn } from './language-guess';
 import { hintsFor, lookUp } from './look-up';
+import { findNames } from './protect/names';
 import { hasPlaceholdersEnough, toPlaceholders } from './protect/placeholders';
 import { localiseNumbers } from './restore/numbers';
 import { splitText } from './split';
@@ -61,12 +62,21 @@ function planSentence(written: string, context: Context, isClause: boolean): Par
   const cleaned = cleanSentence(written, source);
   const listed = isClause ? undefined : listedParts(written, cleaned, context);
   if (listed) return listed;
-  if (isSurelyIn(target, written)) return [{ translation: written }];
+  if (isSurelyIn(target, written) || isOnlyAName(written, context)) return [{ translation: written }];
 
   const text = toPlaceholders(cleaned);
   if (!engine.fits(text)) return inHalves();
   const style = target === 'es' ? { formality, region } : {};
   return [{ written, isClause, sentence: { text, target, ...style, hints: hintsFor(text, context) } }];
+}
+
+function isOnlyAName(written: string, { dictionary, source }: Context): boolean {
+  const [name] = findNames(written, source);
+  return (
+    name?.start === 0 &&
+    name.end === written.length &&
+    !written.split(' ').some((word) => dictionary?.knows(word, source))
+  );
 }
 
 /** A bare number is a price only after something that the glossary lists: "Room 12" and "May 15" stay whole. */

@@ -43,6 +43,7 @@ test.each([
   ['en', 'Joy and Mark live on Cherry Street.', ['Joy', 'Mark', 'Cherry']],
   ['en', 'April and May are wet.', []],
   ['es', 'Dormimos en el hostal Dos Lunas.', ['Dos Lunas']],
+  ['en', 'Diane Sauce', ['Diane']],
   ['es', 'Dolores de espalda', []],
   ['es', 'Llame a la Cruz Roja.', []],
 ])('%s: the names in "%s" are %j', (language, text, names) => {

@@ -91,6 +91,10 @@ test('a word of the target language is not translated backwards', async () => {
   });
 });
 
+test('a name on its own is not sent to the model', async () => {
+  expect(await translate('es', 'Ximena Arriaga')).toMatchObject({ text: 'Ximena Arriaga', seen: [] });
+});
+
 describe('style', () => {
   test('is usted and Latin American unless asked otherwise', async () => {
     const styleOf = async (request) => (await translate('en', 'Sit here.', {}, request)).translated[0];

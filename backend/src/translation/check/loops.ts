@@ -1,6 +1,8 @@
 import { foldedWordsOf, wordSet } from '../words';
 
 const MAX_PHRASE_WORDS = 8;
+/** A loop inside a word, or of full stops. Laughter is none. */
+const STUTTER = /(?!a?[jh][aei]|[ei][jh])([a-z]{2,6})\1{2}|\.{4}/;
 const JOINERS = wordSet('and or y o');
 /** As in "gave her her key", "twenty twenty" and "bigger and bigger". */
 const DOUBLES_BY_NATURE = /^(?:(?!the$).{1,3}|that|very|more|less|again|twenty|[a-z]+er)$/;
@@ -29,6 +31,7 @@ export function longestRepetition(words: string[]): Repetition | undefined {
 
 /** Whether a translation repeats itself where its source does not, as in "of the of the" and "chicken and chicken". */
 export function repeatsItself(source: string, translation: string): boolean {
+  if (STUTTER.test(translation) && !STUTTER.test(source)) return true;
   const theirs = timesRepeated(translation);
   return theirs > 1 && theirs > timesRepeated(source) + Number(hasRepeatedWord(source));
 }

@@ -66,13 +66,20 @@ export const IMPLIED = [
   patterns('wrong mistaken', 'equivoc[a-z]+ mal'),
 ];
 
-/** English that Spanish says with a negator. Each counts only when the Spanish beside it is in the other sentence. */
-export const SAID_NEGATIVELY = [
-  patterns('[a-z]*free out plain black still flat lost blank blind clear bare nonstop decaf', 'sin'),
-  patterns('out_of gone', 'no_(?:[a-z]+_)?(?:quedan?|hay|tenemos|tengo|esta[a-z]*)'),
-  patterns('or', '(?<=[,;]_)ni'),
-  patterns('only just', 'mas_que sino'),
-  patterns('(?:keep|stay)_(?:off|out|away|clear) kept|keeps?_[a-z]+_(?:from|awake|up)', 'no prohibid[oa]'),
-  patterns('down dead broken out off', 'no_(?:funciona[n]?|sirve[n]?|prende|enciende|hay)'),
-  patterns('yet_to still', '(?:aun|todavia)_no sigue_sin'),
-];
+/** Wording of each language that the other says with a negator. It counts only when that wording is there too. */
+export const SAID_NEGATIVELY: Record<Language, Patterns[]> = {
+  en: [
+    patterns('[a-z]*free out plain black still flat lost blank blind clear bare nonstop decaf', 'sin'),
+    patterns('out_of gone', 'no_(?:[a-z]+_)?(?:quedan?|hay|tenemos|tengo|esta[a-z]*)'),
+    patterns('or', '(?<=[,;]_)ni'),
+    patterns('only just', 'mas_que sino'),
+    patterns('(?:keep|stay)_(?:off|out|away|clear) kept|keeps?_[a-z]+_(?:from|awake|up)', 'no prohibid[oa]'),
+    patterns('down dead broken out off', 'no_(?:funciona[n]?|sirve[n]?|prende|enciende|hay)'),
+    patterns('yet_to still', '(?:aun|todavia)_no sigue_sin'),
+  ],
+  es: [
+    patterns("[a-z]+n't_(?:care|matter)", 'da_(?:igual|lo_mismo)'),
+    patterns('no_longer anymore', 'dej[a-z]+_de'),
+    patterns("(?:don't|not)_forget", 'recuerd[ae]n? acuerd[ae][st]e'),
+  ],
+};

@@ -39,10 +39,7 @@ function covers(one: Negations, other: Negations): boolean {
   const lacking = other.places.length - one.places.length;
   if (lacking <= 0) return true;
   const implied = IMPLIED.map((words) => Math.max(0, one.count(words) - other.count(words)));
-  const idioms =
-    one.language === 'en'
-      ? SAID_NEGATIVELY.map((words) => Math.min(one.count(words), other.count(words)))
-      : [];
+  const idioms = SAID_NEGATIVELY[one.language].map((words) => Math.min(one.count(words), other.count(words)));
   const spare = Math.max(0, one.optional - other.count(IDLE)) + Number(one.answersNo && !other.answersNo);
   return [...implied, ...idioms].reduce((sum, each) => sum + each, spare) >= lacking;
 }

@@ -15,6 +15,11 @@ const PHRASINGS: [RegExp, (value: number, all: number[]) => number[] | undefined
   ],
   [/# y medio\b|\band a half #/, (value, all) => (value >= 1e6 ? [...all, value + 5e5] : undefined)],
   [/\b(?:medio|half an?) #/, (value, all) => (value >= 1e6 ? [...all, value / 2] : undefined)],
+  // "Entre 3 y 5 millones".
+  [
+    /#(?: (?:and|or|to|y|o|a) |-)\S+ mill[io]/,
+    (value, all) => (value > 1 && value < 1000 ? [...all, Math.round(value * 1e6)] : undefined),
+  ],
   // A half that belongs to a number or to the clock may not be lost.
   [
     /(?<!mill(?:ón|ones)) (?:y|and a) #(?! [mb]illion)|# past /,

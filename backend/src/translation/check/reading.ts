@@ -20,5 +20,5 @@ export function read(text: string, language: Language): Reading {
 /** A few words from a place in a sentence, up to the end of their clause. */
 export function excerptFrom({ text }: Reading, start: number): string {
   const words = text.slice(start).split(' ', EXCERPT_WORDS).join(' ');
-  return words.replace(/^[¿¡]|[,;:] .*|[.,;:!?]$/g, '');
+  return words.replace(/^[¿¡]|(?<= \S+)[,;:] .*|[.,;:!?]$/g, '');
 }

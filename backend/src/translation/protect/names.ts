@@ -62,7 +62,7 @@ function personIn(run: string, sentence: string, runStart: number, language: Lan
   const words = fold(run).split(/[ -]/);
   let start = runStart;
   for (const [place, word] of words.entries()) {
-    const name = [word, ...surnames(words.slice(place + 1), language)];
+    const name = [word, ...surnames(words.slice(place + 1), sentence, language)];
     const span = { start, end: start + name.join(' ').length };
     if (isName(name, span, sentence, language)) return span;
     start += word.length + 1;
@@ -74,8 +74,14 @@ function textBefore(sentence: string, start: number): string {
   return fold(sentence.slice(Math.max(0, start - 20), start));
 }
 
-function surnames(words: string[], language: Language): string[] {
-  const end = words.findIndex((word) => NO_SURNAME.has(word) || PROPER_WORDS[language].has(word));
+/** In a heading such as "Diane Sauce" an everyday word is not one. */
+function surnames(words: string[], sentence: string, language: Language): string[] {
+  const end = words.findIndex(
+    (word) =>
+      NO_SURNAME.has(word) ||
+      PROPER_WORDS[language].has(word) ||
+      (COMMON_WORDS[language].has(word) && isHeading(sentence)),
+  );
   return end < 0 ? words : words.slice(0, end);
 }
 
