@@ -35,7 +35,7 @@ export function BlockList({ reply, chosen, onChoose }: BlockListProps): ReactEle
   useAnnouncement(`${words.translated}: ${words.blocks(blocks.length)}`);
   useEffect(() => {
     const index = blocks.findIndex((block) => block.index === chosen);
-    if (index >= 0) list.current?.scrollToIndex({ index, viewPosition: 0.2 });
+    if (index >= 0) list.current?.scrollToIndex({ index, viewPosition: 0.5 });
   }, [blocks, chosen]);
 
   return (

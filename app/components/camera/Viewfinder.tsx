@@ -3,7 +3,7 @@ import Flashlight from 'lucide-react-native/icons/flashlight';
 import ImageIcon from 'lucide-react-native/icons/image';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { radius, spacing, TAB_BAR_CLEARANCE } from '@/constants/theme';
+import { radius, shadows, spacing, TAB_BAR_CLEARANCE } from '@/constants/theme';
 import { cameraWording } from '@/constants/wording/camera';
 import { usePhotoFlow } from '@/hooks/usePhotoFlow';
 import { useShutter } from '@/hooks/useShutter';
@@ -98,5 +98,7 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: radius.round,
     borderWidth: 5,
     borderColor: colors.onBrand,
+    backgroundColor: colors.glass,
+    boxShadow: shadows.floating,
   },
 }));

@@ -101,8 +101,8 @@ export const cameraWording = defineWording({
     kept: 'Tu foto sigue aquí.',
     blocks: (count: number) => (count === 1 ? '1 bloque' : `${count} bloques`),
     turnedRound: {
-      en: 'La foto está en inglés, así que se tradujo al español',
-      es: 'La foto está en español, así que se tradujo al inglés',
+      en: 'Foto en inglés: se tradujo al español',
+      es: 'Foto en español: se tradujo al inglés',
     },
     copyOriginal: 'Copiar original',
     translateAll: 'Traducir todo',

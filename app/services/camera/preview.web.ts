@@ -11,10 +11,10 @@ export async function previewObstacle(): Promise<PreviewObstacle | null> {
 export async function tunePreview(frame: HTMLElement | null): Promise<void> {
   const video = frame?.querySelector('video');
   if (!video) return;
-  video.style.transform = 'none';
   if (video.readyState < video.HAVE_ENOUGH_DATA) {
     await new Promise((resolve) => video.addEventListener('canplaythrough', resolve, { once: true }));
   }
+  video.style.transform = 'none';
   const [track] = (video.srcObject as MediaStream).getVideoTracks();
   await track.applyConstraints({ width: { ideal: LIMITS.photoLongSide } });
 }
