@@ -1,4 +1,5 @@
 """Counts which pieces translate which. It reads the whole corpus in minutes, where a processor trains on a small part in hours."""
+
 import torch
 import torch.nn.functional as F
 from torch import Tensor
@@ -20,10 +21,17 @@ def count_links(pairs: list[tuple[list[int], list[int]]], vocabulary: int) -> Te
     ]
     links = torch.ones(1, 1).expand(vocabulary, vocabulary)
     for _ in range(ROUNDS):
-        english_total, spanish_total, found = links.sum(1) + 1e-9, links.sum(0) + 1e-9, torch.zeros(vocabulary, vocabulary)
+        english_total, spanish_total, found = (
+            links.sum(1) + 1e-9,
+            links.sum(0) + 1e-9,
+            torch.zeros(vocabulary, vocabulary),
+        )
         for english, spanish in batches:
             e, s = english[:, :, None], spanish[:, None]
-            places = [((ids != PAD).cumsum(axis) - 0.5) / (ids != PAD).sum(axis, keepdim=True) for ids, axis in ((e, 1), (s, 2))]
+            places = [
+                ((ids != PAD).cumsum(axis) - 0.5) / (ids != PAD).sum(axis, keepdim=True)
+                for ids, axis in ((e, 1), (s, 2))
+            ]
             weight = links[e, s] * (-DIAGONAL_PULL * (places[0] - places[1]).abs()).exp() * (e != PAD) * (s != PAD)
             agreed = F.normalize(weight / english_total[e], 1, 1) * F.normalize(weight / spanish_total[s], 1, 2)
             found.view(-1).index_add_(0, (e * vocabulary + s).flatten(), agreed.flatten())

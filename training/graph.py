@@ -1,4 +1,5 @@
 """Builds an ONNX graph from stored weights, out of ONNX Runtime's fused operators."""
+
 from pathlib import Path
 from typing import Any
 
@@ -21,7 +22,9 @@ class Graph:
 
     def weight(self, name: str) -> str:
         value = self.stored[name]
-        self.constants[name] = (value.astype(np.int16) + ZERO_POINT).astype(np.uint8) if value.dtype == np.int8 else value
+        self.constants[name] = (
+            (value.astype(np.int16) + ZERO_POINT).astype(np.uint8) if value.dtype == np.int8 else value
+        )
         return name
 
     def constant(self, value: Any, kind: type = np.int64) -> str:
@@ -31,7 +34,9 @@ class Graph:
 
     def several(self, operator: str, inputs: list[str], outputs: int | list[str], **attributes: Any) -> list[str]:
         names = [f"{operator}:{len(self.nodes)}:{n}" for n in range(outputs)] if isinstance(outputs, int) else outputs
-        self.nodes.append(helper.make_node(operator, inputs, names, domain="com.microsoft" if operator in FUSED else "", **attributes))
+        self.nodes.append(
+            helper.make_node(operator, inputs, names, domain="com.microsoft" if operator in FUSED else "", **attributes)
+        )
         return names
 
     def apply(self, operator: str, *inputs: str, **attributes: Any) -> str:
@@ -44,15 +49,24 @@ class Graph:
 
     def linear(self, x: str, *layers: str, bias: str = "") -> str:
         """Several layers make one product, with their outputs side by side."""
+
         def joined(part: str) -> str:
             weights = [self.weight(f"{layer}.{part}") for layer in layers]
             return self.apply("Concat", *weights, axis=0) if len(weights) > 1 else weights[0]
 
         matrix, scales = self.apply("Transpose", joined("weight")), self.apply("Squeeze", joined("weight.scale"))
-        return self.apply("DynamicQuantizeMatMul", x, matrix, scales, self.constant(ZERO_POINT, np.uint8), bias or joined("bias"))
+        return self.apply(
+            "DynamicQuantizeMatMul", x, matrix, scales, self.constant(ZERO_POINT, np.uint8), bias or joined("bias")
+        )
 
     def query_key_value(self, x: str, attention: str) -> list[str]:
-        return self.several("Split", [self.linear(x, *(f"{attention}.{part}" for part in ("query", "key", "value")))], 3, axis=2, num_outputs=3)
+        return self.several(
+            "Split",
+            [self.linear(x, *(f"{attention}.{part}" for part in ("query", "key", "value")))],
+            3,
+            axis=2,
+            num_outputs=3,
+        )
 
     def feed_forward(self, x: str, name: str) -> str:
         return self.linear(self.apply("Gelu", self.linear(x, f"{name}.up")), f"{name}.down")
@@ -60,9 +74,27 @@ class Graph:
     def add_and_norm(self, x: str, change: str, norm: str) -> tuple[str, str]:
         """Gives the sum, then the sum normalised."""
         total, normed = f"{norm}:sum", f"{norm}:normed"
-        self.several("SkipLayerNormalization", [x, change, self.weight(f"{norm}.weight"), self.weight(f"{norm}.bias")], [normed, "", "", total], epsilon=EPSILON)
+        self.several(
+            "SkipLayerNormalization",
+            [x, change, self.weight(f"{norm}.weight"), self.weight(f"{norm}.bias")],
+            [normed, "", "", total],
+            epsilon=EPSILON,
+        )
         return total, normed
 
     def save(self, path: Path, inputs: list[ValueInfoProto], outputs: list[ValueInfoProto]) -> None:
-        graph = helper.make_graph(self.nodes, path.stem, inputs, outputs, [numpy_helper.from_array(value, name) for name, value in self.constants.items()])
-        onnx.save(helper.make_model(graph, ir_version=9, opset_imports=[helper.make_opsetid("", 18), helper.make_opsetid("com.microsoft", 1)]), path)
+        graph = helper.make_graph(
+            self.nodes,
+            path.stem,
+            inputs,
+            outputs,
+            [numpy_helper.from_array(value, name) for name, value in self.constants.items()],
+        )
+        onnx.save(
+            helper.make_model(
+                graph,
+                ir_version=9,
+                opset_imports=[helper.make_opsetid("", 18), helper.make_opsetid("com.microsoft", 1)],
+            ),
+            path,
+        )
