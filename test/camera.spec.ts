@@ -1,7 +1,7 @@
 import sharp from 'sharp';
 import { findBrowser } from './support/browser';
 import { type App, expect, test } from './support/fixtures';
-import { importFile, menuCameraFlags, menuPhoto } from './support/menu-photo';
+import { importFile, menuCameraFlags, menuPhoto } from './support/photos';
 
 const menu = await menuPhoto();
 test.use({

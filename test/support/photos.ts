@@ -16,12 +16,13 @@ const DISHES = [
   ['Pollo asado', '12,00 €'],
 ];
 
-async function words(text: string, size: number, left: number, top: number) {
+async function words(text: string, size: number, left: number, top: number, width?: number) {
   const lettering = {
     text: `<span foreground="#33241a">${text}</span>`,
     font: `Nunito SemiBold ${size}`,
     fontfile: FONT,
     rgba: true,
+    width,
   };
   return { input: await sharp({ text: lettering }).png().toBuffer(), left, top };
 }
@@ -39,6 +40,16 @@ export async function menuPhoto() {
   const askew = await sharp(card).rotate(-2.5, { background: TABLE }).toBuffer();
   return sharp({ create: { width: 1000, height: 1200, channels: 3, background: TABLE } })
     .composite([{ input: askew }])
+    .jpeg()
+    .toBuffer();
+}
+
+/** A page of running text, as a JPEG. */
+export async function pagePhoto(text: string) {
+  const page = sharp({ create: { width: 1500, height: 2000, channels: 3, background: 'white' } });
+  const markup = text.replaceAll('&', '&amp;').replaceAll('<', '&lt;');
+  return page
+    .composite([await words(markup, 34, 100, 100, 1300)])
     .jpeg()
     .toBuffer();
 }

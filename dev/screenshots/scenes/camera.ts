@@ -1,4 +1,4 @@
-import { importFile, menuCameraFlags, menuPhoto } from '../../../test/support/menu-photo';
+import { importFile, menuCameraFlags, menuPhoto } from '../../../test/support/photos';
 import type { Scenes } from '../stage';
 
 export const browserArgs = [...(await menuCameraFlags()), '--deny-permission-prompts'];
