@@ -26,9 +26,22 @@ export function measurePrint(picture: Picture, line: TextLine): PrintedLine {
   const rows = (...ys: number[]): number[] =>
     ys.flatMap((y) => Array.from({ length: width }, (_, x) => y * width + x));
 
-  const paper = typicalColour(rows(1, HEIGHT - 2).map(colourAt));
-  const contrasts = new Uint16Array(width * HEIGHT);
-  for (let i = 0; i < pixels.length; i++) contrasts[Math.floor(i / 3)] += Math.abs(pixels[i] - paper[i % 3]);
+  // The paper is sampled afresh for each square of the line, or a shadow would count as ink.
+  const papers = Array.from({ length: Math.ceil(width / HEIGHT) }, (_, square) =>
+    typicalColour(
+      [1, HEIGHT - 2].flatMap((y) =>
+        Array.from({ length: HEIGHT / 4 }, (_, i) =>
+          colourAt(y * width + Math.min(width - 1, square * HEIGHT + 4 * i)),
+        ),
+      ),
+    ),
+  );
+  const contrasts = new Uint16Array(width * HEIGHT).map((_, i) => {
+    const [red, green, blue] = papers[Math.floor((i % width) / HEIGHT)];
+    return (
+      Math.abs(pixels[3 * i] - red) + Math.abs(pixels[3 * i + 1] - green) + Math.abs(pixels[3 * i + 2] - blue)
+    );
+  });
   const middle = rows(13, 16, 19);
   const strongest = quantile(
     middle.map((i) => contrasts[i]),
@@ -39,7 +52,7 @@ export function measurePrint(picture: Picture, line: TextLine): PrintedLine {
   const scale = thicknessOf(line.ribbon) / HEIGHT;
   return {
     ...line,
-    paper,
+    paper: typicalColour(papers),
     ink,
     size: (scale * bodyHeight(contrasts, width)) / (isMostlyLowerCase(line.text) ? X_HEIGHT : CAPITAL_HEIGHT),
     stroke: scale * strokeWidth(middle.map((i) => contrasts[i] > 0.55 * strongest)),

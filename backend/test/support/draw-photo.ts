@@ -16,14 +16,27 @@ export interface Lettering {
   ink?: string;
 }
 
+/** Text is drawn this many times too large and then shrunk, so that a machine's font hinting makes no difference. */
+const OVERSIZE = 4;
+
 /** A PNG of some lines of text, in a font that needs nothing from the machine. */
-export function drawPhoto(lines: Lettering[], { width = 800, height = 400, paper = '#ffffff' } = {}) {
-  const overlays = lines.map(({ text, left, top, size = 32, weight = 'Medium', ink = '#111111' }) => {
-    const font = { font: `Nunito ${weight} ${size}`, fontfile: FONTS[weight], dpi: 72, rgba: true };
-    return { input: { text: { text: `<span foreground="${ink}">${text}</span>`, ...font } }, left, top };
+export async function drawPhoto(lines: Lettering[], { width = 800, height = 400, paper = '#ffffff' } = {}) {
+  const overlays = lines.map(async ({ text, left, top, size = 32, weight = 'Medium', ink = '#111111' }) => {
+    const font = {
+      font: `Nunito ${weight} ${size}`,
+      fontfile: FONTS[weight],
+      dpi: 72 * OVERSIZE,
+      rgba: true,
+    };
+    const large = sharp({ text: { text: `<span foreground="${ink}">${text}</span>`, ...font } });
+    const input = await large
+      .resize(Math.round((await large.metadata()).width / OVERSIZE))
+      .png()
+      .toBuffer();
+    return { input, left, top };
   });
   return sharp({ create: { width, height, channels: 4, background: paper } })
-    .composite(overlays)
+    .composite(await Promise.all(overlays))
     .png()
     .toBuffer();
 }

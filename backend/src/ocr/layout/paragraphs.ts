@@ -126,12 +126,13 @@ function readsAsOneMessage(stack: Row[]): boolean {
     .slice(1)
     .filter(({ text }, i) => breaksOff(stack[i].text) || picksUp(text) || endsSentence(text));
   const hidesCase = stack.some(({ text }) => isInCapitals(text) || wordCount(text) > 1);
-  const isBrief = stack.length === 2 || (stack.length === 3 && isCentred(stack));
+  const isFlushLeft = stack.every(({ left, main }) => Math.abs(left - stack[0].left) < 0.6 * main.size);
+  const isBrief = (stack.length === 2 && isFlushLeft) || (stack.length <= 3 && isCentred(stack));
   return (hidesCase && isBrief) || cues.length >= (stack.length - 1) / 3;
 }
 
 function isCentred([first, ...rest]: Row[]): boolean {
-  return rest.every((row) => Math.abs(centreOf(row)[0] - centreOf(first)[0]) < 0.3 * first.main.size);
+  return rest.every((row) => Math.abs(centreOf(row)[0] - centreOf(first)[0]) < 0.4 * first.main.size);
 }
 
 /** Whether the next row's first word would not have fitted. */

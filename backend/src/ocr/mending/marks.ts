@@ -14,7 +14,7 @@ export function withoutStrayMarks(line: string): string {
     .trim()
     .replace(/^([:;'‘`´~]|“(?!.*[”"])|\[(?!.*\])|\{)\s*/, '')
     .replace(/^([^[]*?)\s*[\]}]$/, '$1')
-    .replace(/^· ?/, '• ')
+    .replace(/^(· ?|[e*] (?=\p{Lu}\p{Ll}))/u, '• ')
     .replace(/^[oO](?= ?m?g$)/, '0');
 }
 

@@ -8,6 +8,8 @@ export type Alphabet = { output: number; character: string }[];
 const LATIN = /^[ -~¢-ÿŒœ€–—‘’“”•…™⅓⅔≤≥]?$/u;
 /** A space is often the runner-up between two words, above all in capitals and before a unit. */
 const SPACE_ODDS = { anywhere: 0.2, beforeGrams: 0.05 };
+/** Of a long row of dots only one may win its step, and would then pass for the price's decimal point. */
+const LEADER = { odds: 0.03, steps: 7 };
 
 /** Output 0 is "nothing here", and the last is the space. The recogniser's inference.yml lists the rest. */
 export function parseAlphabet(yaml: string): Alphabet {
@@ -17,30 +19,44 @@ export function parseAlphabet(yaml: string): Alphabet {
     .filter(({ character }) => LATIN.test(character));
 }
 
+/** What the recogniser saw since the last character. */
+interface Gap {
+  spaceOdds: number;
+  dottedSteps: number;
+}
+
 /** Greedy CTC decoding of one line: `odds` holds a row of all outputs for each step along it. */
 export function spell(odds: Float32Array, alphabet: Alphabet): Reading {
-  const space = alphabet[alphabet.length - 1];
+  const [blank, space] = [alphabet[0], alphabet[alphabet.length - 1]];
+  const dots = alphabet.filter(({ character }) => /[.…·]/.test(character));
   const certainties: number[] = [];
   let text = '';
-  let previous = alphabet[0];
-  let spaceOdds = 0;
+  let previous = blank;
+  let gap: Gap = { spaceOdds: 0, dottedSteps: 0 };
   for (let row = 0; row < odds.length; row += space.output + 1) {
-    let best = alphabet[0];
+    let best = blank;
     for (const entry of alphabet) if (odds[row + entry.output] > odds[row + best.output]) best = entry;
     const certainty = odds[row + best.output];
+    if (dots.some(({ output }) => odds[row + output] > LEADER.odds)) gap.dottedSteps++;
+
     // No Latin output is likely where the letter belongs to another script.
     if (certainty < 0.05) certainties.push(0);
-    else if (best === space || !best.character) spaceOdds = Math.max(spaceOdds, odds[row + space.output]);
+    else if (best === space || best === blank)
+      gap.spaceOdds = Math.max(gap.spaceOdds, odds[row + space.output]);
     else if (best !== previous) {
-      const needed =
-        best.character === 'g' && /\d$/.test(text) ? SPACE_ODDS.beforeGrams : SPACE_ODDS.anywhere;
-      text += (text && spaceOdds > needed ? ' ' : '') + best.character;
+      text += spellGap(gap, text, best.character) + best.character;
       // How many dots lead to a price is never certain, and does not matter.
-      if (!'.…·'.includes(best.character)) certainties.push(certainty);
-      spaceOdds = 0;
+      if (!dots.includes(best)) certainties.push(certainty);
+      gap = { spaceOdds: 0, dottedSteps: dots.includes(best) ? gap.dottedSteps : 0 };
     }
     previous = best;
   }
   // The model is sure of itself even on noise. Squaring brings it to the readers' common scale.
-  return { text, confidence: mean(certainties) ** 2 };
+  return { text: (text + spellGap(gap, text, '')).trim(), confidence: mean(certainties) ** 2 };
+}
+
+function spellGap({ spaceOdds, dottedSteps }: Gap, before: string, next: string): string {
+  if (dottedSteps >= LEADER.steps) return '....';
+  const needed = next === 'g' && /\d$/.test(before) ? SPACE_ODDS.beforeGrams : SPACE_ODDS.anywhere;
+  return spaceOdds > needed ? ' ' : '';
 }

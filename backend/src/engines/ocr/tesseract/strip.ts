@@ -74,11 +74,14 @@ function findEnd(plane: Plane, start: number, step: 1 | -1, isBarred: (x: number
   return start + step * Math.min(reach, lastInk + END_MARGIN);
 }
 
-/** The paper's shade is the commonest in the margins, whatever rules run through them. */
+/** Judged column by column, for shadows, and against the margins' commonest shade, for the rules that cross them. */
 function isLightOnDark({ values, width }: Plane): boolean {
-  const shades = (...rows: number[]): number[] =>
-    rows.flatMap((y) => [...values.subarray(y * width + LOOK_BEYOND, (y + 1) * width - LOOK_BEYOND)]);
-  return mean(shades(19, 24, 29)) > median(shades(0, 3, 6, HEIGHT - 7, HEIGHT - 4, HEIGHT - 1));
+  let lighter = 0;
+  for (let x = LOOK_BEYOND; x < width - LOOK_BEYOND; x += 2) {
+    const shades = (...rows: number[]): number[] => rows.map((y) => values[y * width + x]);
+    lighter += mean(shades(19, 24, 29)) - median(shades(0, 3, 6, HEIGHT - 7, HEIGHT - 4, HEIGHT - 1));
+  }
+  return lighter > 0;
 }
 
 function evenOut({ values, width }: Plane): { plane: Plane; paper: Uint8Array; contrast: number } {
