@@ -31,12 +31,8 @@ export function restore(
   };
 }
 
-/** Given words that are already in the target language, the model is apt to translate them the other way. */
-function wentBackwards(
-  written: string,
-  translation: string,
-  { source, target, dictionary }: Context,
-): boolean {
+/** Given words that are already in the target language, the model is apt to translate them out of it. */
+function wentBackwards(written: string, translation: string, { target, dictionary }: Context): boolean {
   const guess = (text: string): Language | undefined => guessQuickly(text, dictionary?.knows);
-  return guess(written) === target && guess(translation) === source;
+  return guess(written) === target && guess(translation) !== target;
 }
