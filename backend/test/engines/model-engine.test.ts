@@ -68,3 +68,11 @@ test('no text can produce a control piece', async () => {
     { seed: 1 },
   );
 });
+
+test('can be closed in the middle of its work', async () => {
+  const closing = await startModelEngine(options);
+  const work = expect(closing.translate(Array(300).fill(SAMPLES[1]))).rejects.toMatchObject({ code: 'busy' });
+  await new Promise((resolve) => setTimeout(resolve, 20));
+  await closing.close();
+  await work;
+});

@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { Worker, type ResourceLimits } from 'node:worker_threads';
 import type { WorkerAnswer, WorkerStart } from './protocol';
 
@@ -12,6 +13,7 @@ export interface ThreadOptions {
 export class ThreadLost extends Error {}
 
 const START_TIMEOUT_MS = 120_000;
+const STOP_GRACE_MS = 10_000;
 
 /** One worker thread, asked one thing at a time. */
 export class JobThread<Job, Result> {
@@ -20,6 +22,9 @@ export class JobThread<Job, Result> {
   private readonly worker: Worker;
   private settle?: (answer: WorkerAnswer<Result> | ThreadLost) => void;
   private lost = false;
+  /** Resolves when the thread has nothing in hand, even if that is after we gave up on it. */
+  private atRest = Promise.resolve();
+  private cameToRest = (): void => {};
 
   constructor(
     { file, setup, resourceLimits }: ThreadOptions,
@@ -30,6 +35,7 @@ export class JobThread<Job, Result> {
       .on('message', (answer: WorkerAnswer<Result>) => this.settle?.(answer))
       .on('error', (error) => this.lose(`crashed: ${error.message}`))
       .on('exit', () => this.lose('stopped'));
+    for (const event of ['message', 'exit']) this.worker.on(event, () => this.cameToRest());
     this.started = this.nextAnswer(START_TIMEOUT_MS);
   }
 
@@ -43,11 +49,15 @@ export class JobThread<Job, Result> {
     Atomics.store(this.cancelFlag, 0, 1);
   }
 
+  /** Ending a thread in the middle of an ONNX Runtime call aborts the whole process, so it first gets time to leave one. */
   async stop(): Promise<void> {
+    this.cancel();
+    await Promise.race([this.atRest, sleep(STOP_GRACE_MS, undefined, { ref: false })]);
     await this.worker.terminate();
   }
 
   private nextAnswer(timeoutMs: number): Promise<Result> {
+    this.atRest = new Promise((resolve) => (this.cameToRest = resolve));
     return new Promise((resolve, reject) => {
       const timer = setTimeout(() => {
         this.lose(`gave no answer in ${timeoutMs / 1000} s`);

@@ -81,7 +81,9 @@ export class WorkerPool<Job, Result> {
     signal?.addEventListener('abort', cancel);
     try {
       const result = await thread.run(job, this.options.jobTimeoutMs);
+      // A job that was cut short answers with part of its work.
       signal?.throwIfAborted();
+      if (this.closed) throw this.unavailable();
       return result;
     } catch (error) {
       throw error instanceof ThreadLost ? this.unavailable() : error;
