@@ -18,7 +18,7 @@ export const partOfSpeechSchema = z.enum([
 ]);
 export type PartOfSpeech = z.infer<typeof partOfSpeechSchema>;
 
-export const wordRegionSchema = z.enum([
+const wordRegionSchema = z.enum([
   'spain',
   'latinAmerica',
   'mexico',
@@ -39,7 +39,7 @@ const spanishNounShape = {
   article: z.string().optional().describe('Not implied by the gender: "el agua" is feminine'),
 };
 
-export const wordSenseSchema = z.object({
+const wordSenseSchema = z.object({
   translation: z.string(),
   ...spanishNounShape,
   label: explanationSchema.optional().describe('What tells this sense from the others'),

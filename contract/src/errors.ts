@@ -1,14 +1,6 @@
 import { z } from 'zod';
 
-export const errorCodeSchema = z.enum([
-  'invalid',
-  'notFound',
-  'tooLong',
-  'unsupported',
-  'quota',
-  'server',
-  'busy',
-]);
+const errorCodeSchema = z.enum(['invalid', 'notFound', 'tooLong', 'unsupported', 'quota', 'server', 'busy']);
 export type ErrorCode = z.infer<typeof errorCodeSchema>;
 
 export const ERROR_STATUS: Record<ErrorCode, number> = {

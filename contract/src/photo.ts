@@ -9,14 +9,14 @@ export type PhotoFields = z.infer<typeof photoFieldsSchema>;
 const pointSchema = z.tuple([z.number(), z.number()]);
 export type Point = z.infer<typeof pointSchema>;
 
-export const boxSchema = z
+const boxSchema = z
   .tuple([pointSchema, pointSchema, pointSchema, pointSchema])
   .describe("[x, y] corners in the upright picture's pixels, clockwise from the text's own top left");
 export type Box = z.infer<typeof boxSchema>;
 
 const colourSchema = z.string().regex(/^#[0-9a-f]{6}$/);
 
-export const ocrBlockSchema = z.object({
+const ocrBlockSchema = z.object({
   text: z.string(),
   translated: z.string(),
   index: z.int().nonnegative(),

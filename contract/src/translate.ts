@@ -21,7 +21,7 @@ export const warningSchema = z.object({
 });
 export type Warning = z.infer<typeof warningSchema>;
 
-export const translationDetailSchema = z.object({
+const translationDetailSchema = z.object({
   looksLike: languageSchema.optional().describe('Present when the text seems to be in the target language'),
   warnings: z.array(warningSchema).optional(),
   formalityMatters: z.boolean().optional().describe('True when tú and usted would read differently'),

@@ -1,3 +1,4 @@
+import { LIMITS, MEGABYTE } from '@lorito/contract';
 import type { z } from 'zod';
 import { availableCores } from './cores';
 import { SetupProblem } from './setup-problem';
@@ -10,6 +11,10 @@ interface Setting {
   fallback: string;
   help: string;
 }
+
+const USUAL_THREADS = String(Math.min(availableCores(), 4));
+/** Room for the largest photo and the rest of its form. */
+const LEAST_UPLOAD_MEGABYTES = LIMITS.imageBytes / MEGABYTE + 1;
 
 /** Every setting of the backend. `lorito --help` is made from this table. */
 export const SETTINGS = {
@@ -28,7 +33,7 @@ export const SETTINGS = {
   workers: {
     variable: 'LORITO_WORKERS',
     value: wholeNumber(1, 64),
-    fallback: String(Math.min(availableCores(), 4)),
+    fallback: USUAL_THREADS,
     help: 'Translation threads, each with its own copy of the model. Unless set: one a core, 4 at most.',
   },
   maxWaitingSentences: {
@@ -76,7 +81,7 @@ export const SETTINGS = {
   ocrThreads: {
     variable: 'LORITO_OCR_THREADS',
     value: wholeNumber(1, 64),
-    fallback: String(Math.min(availableCores(), 4)),
+    fallback: USUAL_THREADS,
     help: 'Threads that PP-OCRv6 uses on one photo. Unless set: one a core, 4 at most.',
   },
   maxWaitingPhotos: {
@@ -99,7 +104,7 @@ export const SETTINGS = {
   },
   uploadMegabytes: {
     variable: 'LORITO_UPLOAD_MEMORY',
-    value: wholeNumber(11, 65_536),
+    value: wholeNumber(LEAST_UPLOAD_MEGABYTES, 65_536),
     fallback: '100',
     help: 'Megabytes of uploaded photos held at one time before more are refused.',
   },

@@ -1,15 +1,16 @@
 import multipart, { type MultipartFile } from '@fastify/multipart';
-import { ERROR_STATUS, LIMITS } from '@lorito/contract';
+import { ERROR_STATUS, LIMITS, MEGABYTE } from '@lorito/contract';
 import type { FastifyError, FastifyInstance, FastifyRequest } from 'fastify';
 import { Refusal } from '../refusal';
 import type { UploadMemory, UploadShare } from './upload-memory';
 
+/** The parser cuts a file at `fileSize`, so one byte more lets `readFile` see that it is too large. */
 const FORM_LIMITS = { fileSize: LIMITS.imageBytes + 1, parts: 16, fieldSize: 100 };
 /** Room for the other fields and the boundaries. */
 const FORM_BYTES = LIMITS.imageBytes + 64 * 1024;
 
 function tooLarge(): Refusal {
-  return new Refusal('tooLong', `The image is over the limit of ${LIMITS.imageBytes / 2 ** 20} MB.`);
+  return new Refusal('tooLong', `The image is over the limit of ${LIMITS.imageBytes / MEGABYTE} MB.`);
 }
 
 async function readFile({ file }: MultipartFile, share: UploadShare): Promise<Buffer> {

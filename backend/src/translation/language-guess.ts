@@ -1,4 +1,4 @@
-import { fold, otherLanguage, type Language } from '@lorito/contract';
+import { fold, languageSchema, otherLanguage, type Language } from '@lorito/contract';
 import { cleanCharacters } from './clean/characters';
 import { protect } from './protect/literals';
 import { COMMON_WORDS, GIVEN_NAMES, WORD_NAMES, WORDS_OF_EITHER } from './word-lists';
@@ -7,7 +7,7 @@ import { anyOf, startsUpper, whole, wordsOf } from './words';
 /** Whether a larger word list than our own has a word. */
 export type Knows = (word: string, language: Language) => boolean;
 
-const LANGUAGES: Language[] = ['en', 'es'];
+const LANGUAGES = languageSchema.options;
 
 const TYPICAL_SPELLING: Record<Language, RegExp> = {
   en: /th|sh|ck|gh|ph|w|oo|ou|ss|tt|ff|pp|mm|'[st]$|^s[ptclmn]|(?:ing|tion|ture|[^aeiou]y|[tkgpf])s?$|[^st]ed$/,
@@ -27,6 +27,10 @@ const PLACE = new RegExp(
 
 /** How many times the other language's evidence the winner needs. */
 const MARGIN = 2;
+/** What a word counts for when a capital in mid-sentence suggests a name. */
+const NAME_WEIGHT = 0.25;
+/** A shorter word's spelling tells nothing. */
+const MIN_TYPICAL_LETTERS = 4;
 /** Enough to be sure, however long the text. */
 const MAX_WORDS = 300;
 
@@ -46,15 +50,11 @@ export function guessMaskedLanguage(masked: string, knows?: Knows): Language | u
     if (word.length === 1 && words.length === 1) return;
     const mayBeName = startsUpper(word) && word !== word.toUpperCase();
     if (mayBeName && WORD_NAMES.has(folded)) return;
-    const weight = mayBeName && capitalsMarkNames && index > 0 ? 0.25 : 1;
-    const listed =
-      onlyLanguage((language) => COMMON_WORDS[language].has(folded)) ??
-      (knows && !COULD_BE_EITHER.test(word)
-        ? onlyLanguage((language) => knows(word.toLowerCase(), language))
-        : undefined);
-    const spelt = listed ?? onlyLanguage((language) => TYPICAL_SPELLING[language].test(word.toLowerCase()));
+    const weight = mayBeName && capitalsMarkNames && index > 0 ? NAME_WEIGHT : 1;
+    const listed = languageByLists(word, knows);
+    const spelt = listed ? undefined : languageBySpelling(word);
     if (listed) evidence[listed] += weight;
-    else if (spelt && word.length > 3) evidence[spelt] += mayBeName ? weight / 2 : weight;
+    if (spelt) evidence[spelt] += mayBeName ? weight / 2 : weight;
   });
   return LANGUAGES.find(
     (language) => evidence[language] >= Math.max(1, MARGIN * evidence[otherLanguage(language)]),
@@ -72,6 +72,18 @@ export function isSurelyIn(language: Language, sentence: string): boolean {
   const owners = words.map((word) => onlyLanguage((owner) => COMMON_WORDS[owner].has(word)));
   const own = owners.filter((owner) => owner === language).length;
   return own >= 2 && own > words.length / 2 && !owners.includes(otherLanguage(language));
+}
+
+function languageByLists(word: string, knows?: Knows): Language | undefined {
+  const folded = fold(word);
+  const everyday = onlyLanguage((language) => COMMON_WORDS[language].has(folded));
+  if (everyday || !knows || COULD_BE_EITHER.test(word)) return everyday;
+  return onlyLanguage((language) => knows(word.toLowerCase(), language));
+}
+
+function languageBySpelling(word: string): Language | undefined {
+  if (word.length < MIN_TYPICAL_LETTERS) return undefined;
+  return onlyLanguage((language) => TYPICAL_SPELLING[language].test(word.toLowerCase()));
 }
 
 function onlyLanguage(holds: (language: Language) => boolean): Language | undefined {

@@ -19,10 +19,14 @@ export async function translateOnce(
   translate: (sentences: Sentence[]) => Promise<Attempt[]>,
 ): Promise<Attempt[]> {
   const keys = sentences.map((sentence) => JSON.stringify(sentence));
-  const known = new Map(keys.map((key) => [key, cache?.get(key)]));
-  const wanted = new Map(
-    keys.flatMap((key, index) => (known.get(key) ? [] : [[key, sentences[index]] as const])),
-  );
+  const known = new Map<string, Attempt>();
+  const wanted = new Map<string, Sentence>();
+  keys.forEach((key, index) => {
+    const cached = cache?.get(key);
+    if (cached) known.set(key, cached);
+    else wanted.set(key, sentences[index]);
+  });
+
   const attempts = wanted.size > 0 ? await translate([...wanted.values()]) : [];
   [...wanted.keys()].forEach((key, index) => {
     known.set(key, attempts[index]);

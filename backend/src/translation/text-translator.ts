@@ -1,9 +1,8 @@
-import type { TranslateReply, TranslateRequest, TranslationDetail, Warning } from '@lorito/contract';
+import type { TranslateReply, TranslateRequest } from '@lorito/contract';
 import { cleanCharacters } from './clean/characters';
-import { ambiguousDates } from './clean/dates';
 import type { Context, Resources } from './context';
-import { guessQuickly } from './language-guess';
-import { isPending, planText, type Finished, type Part } from './plan';
+import { detailOf } from './detail';
+import { isPending, planText, type Part } from './plan';
 import { protect, type Protected } from './protect/literals';
 import { translateAndRepair } from './repair';
 import { restore } from './restore';
@@ -56,28 +55,4 @@ function draft(text: string, context: Context): Draft {
   const { masked, unmask } = protect(cleanCharacters(text));
   if (!hasWords(masked)) return { masked: '', unmask: () => text, parts: [] };
   return { masked, unmask, parts: planText(masked, context) };
-}
-
-function detailOf(
-  { masked, unmask }: Draft,
-  parts: Finished[],
-  { dictionary, source, target }: Context,
-): TranslationDetail {
-  // English speakers differ on which comes first, so the month that we chose is worth a look.
-  const dates =
-    source === 'en' ? ambiguousDates(masked).map((excerpt): Warning => ({ kind: 'number', excerpt })) : [];
-  const found = [...parts.flatMap(({ warnings = [] }) => warnings), ...dates];
-  const warnings = [
-    ...new Map(
-      found.map(({ kind, excerpt }) => [kind + excerpt, { kind, excerpt: unmask(excerpt) }]),
-    ).values(),
-  ];
-  const entries = dictionary?.lookUp(masked, source) ?? [];
-  const inTarget = entries.length === 0 && guessQuickly(masked, dictionary?.knows) === target;
-  return {
-    ...(inTarget && { looksLike: target }),
-    ...(warnings.length > 0 && { warnings }),
-    ...(parts.some(({ formalityMatters }) => formalityMatters) && { formalityMatters: true }),
-    ...(entries.length > 0 && { entries }),
-  };
 }

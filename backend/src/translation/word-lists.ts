@@ -1,11 +1,10 @@
 import { readFileSync } from 'node:fs';
 import { fold, type Language } from '@lorito/contract';
 import { backendPath } from '../paths';
+import { contentLines } from './data-files';
 
 function readLines(name: string): string[] {
-  return readFileSync(backendPath('data', 'words', `${name}.txt`), 'utf8')
-    .split(/\r?\n/)
-    .filter((line) => line && !line.startsWith('#'));
+  return contentLines(readFileSync(backendPath('data', 'words', `${name}.txt`), 'utf8'));
 }
 
 /** Each word as it is properly written, under its folded form. */

@@ -48,11 +48,25 @@ export function uncapitalise(text: string): string {
   return text.replace(STARTS_UPPER, (start) => start.toLowerCase());
 }
 
+/** Starts a replacement with a capital if what it replaces has one. */
+export function capitaliseLike(original: string, replacement: string): string {
+  return startsUpper(original) ? capitalise(replacement) : replacement;
+}
+
+/** Up to `length` characters that end at a place, so that a pattern need not search the whole text. */
+export function textBefore(text: string, place: number, length: number): string {
+  return text.slice(Math.max(0, place - length), place);
+}
+
 /** The run of such characters that ends a text. A pattern that ends in `+$` would take quadratic time. */
 export function trailing(text: string, character: RegExp): string {
   let start = text.length;
   while (start > 0 && character.test(text[start - 1])) start--;
   return text.slice(start);
+}
+
+export function withoutTrailing(text: string, character: RegExp): string {
+  return text.slice(0, text.length - trailing(text, character).length);
 }
 
 export interface Span {

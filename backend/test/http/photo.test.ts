@@ -1,4 +1,4 @@
-import { LIMITS } from '@lorito/contract';
+import { LIMITS, MEGABYTE } from '@lorito/contract';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { EN_TO_ES, postForm, postJson, postPhoto, readMetric, type FormPart } from '../support/api-calls';
 import {
@@ -10,7 +10,6 @@ import {
   STAND_INS,
 } from '../support/stand-in-server';
 
-const MEGABYTE = 2 ** 20;
 const bytes = Buffer.from([0xff, 0xd8, 0, 13, 10, 45, 45, 0xd9]);
 const [source, target, image]: FormPart[] = [...Object.entries(EN_TO_ES), ['image', bytes]];
 const FORM_TYPE = 'multipart/form-data; boundary=b';

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { findFaults } from '../../src/translation/check';
 import { read } from '../../src/translation/check/reading';
+// For the seed that it gives fast-check.
 import './texts';
 
 const faults = (language, source, text) => findFaults(read(source, language), { text, finished: true });

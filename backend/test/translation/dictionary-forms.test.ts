@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 
 import { backendPath } from '../../src/paths';
 import { loadDictionary } from '../../src/translation/dictionary';
-import { formTable } from '../../src/translation/dictionary/tables';
+import { formTable } from '../../src/translation/dictionary/form-table';
 
 const { lookUp, spellings } = loadDictionary(backendPath('data', 'dictionary'));
 

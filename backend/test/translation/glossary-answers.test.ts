@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { createGlossary } from '../../src/translation/glossary';
 import { parseEntries } from '../../src/translation/glossary/entries';
 
@@ -31,7 +31,7 @@ const fromEnglish = (text, options = {}) => glossary.answer(text, { source: 'en'
 const fromSpanish = (text, options = {}) => glossary.answer(text, { source: 'es', ...options })?.translation;
 
 describe('an answer from the glossary', () => {
-  it.each([
+  test.each([
     ['good morning', 'buenos días'],
     ['Good Morning.', 'Buenos días.'],
     ['GOOD MORNING!!', '¡BUENOS DÍAS!!'],
@@ -48,7 +48,7 @@ describe('an answer from the glossary', () => {
     expect(fromEnglish(text)).toBe(translation);
   });
 
-  it.each([
+  test.each([
     ['¡Buen día!', 'Good morning!'],
     ['buenos dias', 'good morning'],
     ['buenos dìas', 'good morning'],
@@ -63,14 +63,14 @@ describe('an answer from the glossary', () => {
     expect(fromSpanish(text)).toBe(translation);
   });
 
-  it('holds only in the directions that the entry gives', () => {
+  test('holds only in the directions that the entry gives', () => {
     expect(fromEnglish('break a leg')).toBe('mucha suerte');
     expect(fromSpanish('mucha suerte')).toBeUndefined();
     expect(fromSpanish('lenguado')).toBe('sole');
     expect(fromEnglish('sole')).toBeUndefined();
   });
 
-  it('uses usted unless asked for tú, and says when that matters', () => {
+  test('uses usted unless asked for tú, and says when that matters', () => {
     expect(glossary.answer('How are you?', { source: 'en' })).toEqual({
       translation: '¿Cómo está?',
       formalityMatters: true,
@@ -80,7 +80,7 @@ describe('an answer from the glossary', () => {
     expect(glossary.answer('¿Cómo estás?', { source: 'es' })?.formalityMatters).toBe(false);
   });
 
-  it("gives Spain's word, and takes Spain's sense, only for Spain", () => {
+  test("gives Spain's word, and takes Spain's sense, only for Spain", () => {
     expect(fromEnglish('peaches', { region: 'es-ES' })).toBe('melocotones');
     expect(fromEnglish('good morning', { region: 'es-ES' })).toBe('buenos días');
     expect(fromSpanish('melocotón', { region: 'es-MX' })).toBe('peach');
@@ -88,31 +88,37 @@ describe('an answer from the glossary', () => {
     expect(fromSpanish('tortilla', { region: 'es-MX' })).toBe('tortilla');
   });
 
-  it("never gives a question a statement's answer", () => {
+  test("never gives a question a statement's answer", () => {
     expect(fromEnglish('Cash only?')).toBeUndefined();
     expect(fromSpanish('¿Solo efectivo')).toBeUndefined();
   });
 
-  it('takes unpunctuated text as a question only where its wording shows it', () => {
+  test('takes unpunctuated text as a question only where its wording shows it', () => {
     expect(fromEnglish('hello how are you')).toBe('hola, ¿cómo está?');
     expect(fromEnglish('is it far')).toBe('¿está lejos?');
     expect(fromSpanish('como estas')).toBe('how are you?');
     expect(fromSpanish('está lejos')).toBeUndefined();
   });
 
-  it('does not answer a command with an infinitive', () => {
+  test('does not answer a command with an infinitive', () => {
     expect(fromEnglish('pay attention')).toBe('prestar atención');
     expect(fromEnglish('Pay attention!')).toBeUndefined();
   });
 
-  it.each(['No, pase.', 'No. Pase.', 'Llamé a la policía.', 'alto', 'Buenos días 😀', '2 duraznos', '', '?'])(
-    'leaves %j, which only resembles an entry',
-    (text) => {
-      expect(fromSpanish(text)).toBeUndefined();
-    },
-  );
+  test.each([
+    'No, pase.',
+    'No. Pase.',
+    'Llamé a la policía.',
+    'alto',
+    'Buenos días 😀',
+    '2 duraznos',
+    '',
+    '?',
+  ])('leaves %j, which only resembles an entry', (text) => {
+    expect(fromSpanish(text)).toBeUndefined();
+  });
 
-  it('never drops a word, number or symbol that stands beside an entry', () => {
+  test('never drops a word, number or symbol that stands beside an entry', () => {
     const extra = fc.string({ unit: 'grapheme' }).filter((text) => /[\p{L}\p{N}\p{Sc}\p{So}]/u.test(text));
     fc.assert(
       fc.property(extra, (text) => {
@@ -123,7 +129,7 @@ describe('an answer from the glossary', () => {
     );
   });
 
-  it('names a line that is no entry', () => {
+  test('names a line that is no entry', () => {
     expect(() => parseEntries('hello: hola')).toThrow('hello: hola');
   });
 });

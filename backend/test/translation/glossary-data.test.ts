@@ -1,10 +1,10 @@
-import { fileURLToPath } from 'node:url';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
+import { backendPath } from '../../src/paths';
 import { loadGlossary } from '../../src/translation/glossary';
 import { answerKeys } from '../../src/translation/glossary/answers';
 import { readEntries } from '../../src/translation/glossary/entries';
 
-const folder = fileURLToPath(new URL('../../data/glossary', import.meta.url));
+const folder = backendPath('data', 'glossary');
 const phrases = readEntries(folder);
 const glossary = loadGlossary(folder);
 
@@ -12,7 +12,7 @@ const failing = (passes, among = phrases) =>
   among.filter((phrase) => !passes(phrase)).map(({ formal }) => formal);
 
 describe('the glossaries that ship', { timeout: 30_000 }, () => {
-  it('leave no mark of the format in a wording', () => {
+  test('leave no mark of the format in a wording', () => {
     const clean = /^[\p{L}¿][\p{L}\d ,:'&¿-]*(?<! )(\?| \([\p{L} ,'-]+\))?$/u;
     const bothSides = phrases.flatMap((phrase) => [phrase, ...phrase.translations]);
     expect(failing(({ formal, informal }) => clean.test(formal) && clean.test(informal), bothSides)).toEqual(
@@ -20,14 +20,14 @@ describe('the glossaries that ship', { timeout: 30_000 }, () => {
     );
   });
 
-  it('pair questions with questions', () => {
+  test('pair questions with questions', () => {
     const asks = ({ formal }) => formal.endsWith('?');
     expect(failing((phrase) => phrase.translations.every((other) => asks(other) === asks(phrase)))).toEqual(
       [],
     );
   });
 
-  it('list no phrase twice for one region', () => {
+  test('list no phrase twice for one region', () => {
     const seen = new Set();
     const isNew = (phrase) =>
       [...new Set(answerKeys(phrase))]
@@ -36,19 +36,19 @@ describe('the glossaries that ship', { timeout: 30_000 }, () => {
     expect(failing(isNew)).toEqual([]);
   });
 
-  it('answer every phrase', () => {
+  test('answer every phrase', () => {
     const isAnswered = ({ formal, informal, language: source }) =>
       glossary.answer(formal, { source }) && glossary.answer(informal, { source });
     expect(failing(isAnswered)).toEqual([]);
   });
 
-  it('find every hint whole', () => {
+  test('find every hint whole', () => {
     const isFound = ({ pattern, formal, language: source }) =>
       !pattern || glossary.hints(formal, { source })[0]?.term === formal;
     expect(failing(isFound)).toEqual([]);
   });
 
-  it.each([
+  test.each([
     ['en', 'My son takes amoxicillin.', 'amoxicilina'],
     ['en', 'The hotel cost us an arm and a leg.', 'costar un ojo de la cara'],
     ['en', 'She is allergic to nuts.', 'a los frutos secos'],
@@ -59,7 +59,7 @@ describe('the glossaries that ship', { timeout: 30_000 }, () => {
     expect(glossary.hints(sentence, { source }).map((hint) => hint.meaning)).toContain(meaning);
   });
 
-  it.each([
+  test.each([
     ['en', 'She cut me a piece of cake.'],
     ['en', 'Leave the chicken out to thaw.'],
     ['en', 'We met Rosemary in the Plaza Mayor on Cinco de Mayo.'],

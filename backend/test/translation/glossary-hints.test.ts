@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { createGlossary } from '../../src/translation/glossary';
 import { parseEntries } from '../../src/translation/glossary/entries';
 
@@ -27,7 +27,7 @@ const hintsFor = (sentence, source, region) =>
   glossary.hints(sentence, { source, region }).map(({ term, meaning }) => `${term}: ${meaning}`);
 
 describe('hints from the glossary', () => {
-  it.each([
+  test.each([
     ['I have a Sore  Throat.', 'Sore  Throat: dolor de garganta'],
     ['No peanuts, please', 'peanuts: cacahuates'],
     ['Is it gluten free?', 'gluten free: sin gluten'],
@@ -39,7 +39,7 @@ describe('hints from the glossary', () => {
     expect(hintsFor(sentence, 'en')).toEqual([hint]);
   });
 
-  it.each([
+  test.each([
     ['Nos tomaron el pelo.', 'tomaron el pelo: tease'],
     ['Está tomándome el pelo.', 'tomándome el pelo: tease'],
     ['Anda, ponte las pilas.', 'ponte las pilas: get going'],
@@ -50,7 +50,7 @@ describe('hints from the glossary', () => {
     expect(hintsFor(sentence, 'es')).toEqual([hint]);
   });
 
-  it.each([
+  test.each([
     ['I ate a piece of cake.', 'en'],
     ['My arm is sore, throat too.', 'en'],
     ['Ginger is my cat.', 'en'],
@@ -63,11 +63,11 @@ describe('hints from the glossary', () => {
     expect(hintsFor(sentence, source)).toEqual([]);
   });
 
-  it("gives Spain's word for Spain", () => {
+  test("gives Spain's word for Spain", () => {
     expect(hintsFor('No peanuts', 'en', 'es-ES')).toEqual(['peanuts: cacahuetes']);
   });
 
-  it('gives the three longest terms, none inside another', () => {
+  test('gives the three longest terms, none inside another', () => {
     expect(hintsFor('ginger, peanuts or peanut butter for a sore throat', 'en')).toEqual([
       'peanut butter: crema de cacahuate',
       'sore throat: dolor de garganta',
@@ -75,7 +75,7 @@ describe('hints from the glossary', () => {
     ]);
   });
 
-  it('gives at most three different pieces of any sentence, longest first', () => {
+  test('gives at most three different pieces of any sentence, longest first', () => {
     const word = fc.oneof(
       fc.constantFrom('peanut', 'Peanuts', 'butter', 'sore throat', 'ginger', 'gave me a hand'),
       fc.string({ unit: 'grapheme', maxLength: 4 }),

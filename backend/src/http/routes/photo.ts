@@ -1,4 +1,4 @@
-import { LIMITS, photoFieldsSchema, photoReplySchema } from '@lorito/contract';
+import { LIMITS, MEGABYTE, photoFieldsSchema, photoReplySchema } from '@lorito/contract';
 import { z } from 'zod';
 import { withDeadline } from '../deadline';
 import { acceptPhotoForm } from '../photo-form';
@@ -21,7 +21,7 @@ const schema = {
 };
 
 export const photoRoute: Route = async (app, { photos, settings, metrics }) => {
-  const memory = new UploadMemory(settings.uploadMegabytes * 2 ** 20);
+  const memory = new UploadMemory(settings.uploadMegabytes * MEGABYTE);
   metrics.watch('lorito_waiting_photos', 'Photos accepted and not yet answered.', () => photos.waiting());
   metrics.watch('lorito_upload_bytes', 'Bytes of uploaded photos held in memory.', () => memory.heldBytes);
   await acceptPhotoForm(app, memory);

@@ -1,4 +1,5 @@
 import { fold, type Language, type Warning } from '@lorito/contract';
+import { append } from '../../lists';
 import { MONTHS } from '../numbers/calendar';
 import type { Reading } from './reading';
 import type { Token } from './tokens';
@@ -30,6 +31,7 @@ const SETS: string[][] = [
   ['maximum = maximo maxima', 'minimum = minimo minima'],
 ];
 
+/** One row of a set. Its words in both languages lead to the same object. */
 interface Member {
   set: string[];
 }
@@ -39,12 +41,8 @@ for (const set of SETS) {
   for (const row of set) {
     const member = { set };
     const [en, es] = row.split(' = ');
-    for (const [members, words] of [
-      [MEMBERS.en, en],
-      [MEMBERS.es, es],
-    ] as const) {
-      for (const word of words.split(' ')) members.set(word, [...(members.get(word) ?? []), member]);
-    }
+    for (const word of en.split(' ')) append(MEMBERS.en, word, member);
+    for (const word of es.split(' ')) append(MEMBERS.es, word, member);
   }
 }
 

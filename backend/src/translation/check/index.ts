@@ -6,7 +6,8 @@ import { isEcho } from './echo';
 import { checkCompleteness, isFarTooLong } from './length';
 import { repeatsItself } from './loops';
 import { checkNegation } from './negation';
-import { checkNumbers, checkSign, matchNumbers } from './numbers';
+import { checkNumbers, checkSign } from './number-faults';
+import { matchNumbers } from './numbers';
 import { excerptFrom, read, type Reading } from './reading';
 import { checkUnits } from './units';
 

@@ -7,6 +7,9 @@ import { excerptFrom, type Reading } from './reading';
 const TOO_SHORT = -3.4;
 const TOO_SHORT_WITH_FEWER_CLAUSES = -1.7;
 const TOO_LONG = 4;
+/** The variance of the log of a sound translation's length ratio: a floor, and a part that falls with bulk. */
+const VARIANCE = { floor: 0.005, overBulk: 1.3 };
+/** How much bulkier Spanish is than English that says the same. */
 const SPANISH_BULK = 1.08;
 /** A word counts for this much on top of its letters. */
 const WORD_BULK = 5;
@@ -36,7 +39,8 @@ function bulkOf({ tokens, quantities, language }: Reading): number {
 /** How far a translation is from the length expected of it, in standard deviations. Short sentences vary more. */
 function deviation(source: Reading, translation: Reading): number {
   const expected = bulkOf(source);
-  return Math.log(bulkOf(translation) / expected) / Math.sqrt(0.005 + 1.3 / expected);
+  const variance = VARIANCE.floor + VARIANCE.overBulk / expected;
+  return Math.log(bulkOf(translation) / expected) / Math.sqrt(variance);
 }
 
 /** The "y" of "treinta y dos" is not one. */

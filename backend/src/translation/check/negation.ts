@@ -55,19 +55,18 @@ function negationsIn({ text, language }: Reading): Negations {
     ({ 0: word, index }, at) =>
       at === 0 || !AGREEING.test(word) || CLAUSE_BREAK.test(negating.slice(negators[at - 1].index, index)),
   );
+  const joining = negators.filter((negator) => /^(?:ni|nor)$/.test(negator[0]) && !leading.includes(negator));
   return {
     language,
     places: leading.map(({ index }) => index),
-    optional:
-      count(IDLE) +
-      negators.filter((negator) => /^(?:ni|nor)$/.test(negator[0]) && !leading.includes(negator)).length,
+    optional: count(IDLE) + joining.length,
     answersNo: negating !== meant,
-    stranded: leading.some(
-      ({ 0: word, index }) =>
-        /^n(?:ada|i)/.test(word) &&
-        !BEFORE_VERB.test(folded.slice(0, index)) &&
-        !/\b(?:no|sin) /.test(folded.slice(0, index)),
-    ),
+    stranded: leading.some(({ 0: word, index }) => isStranded(word, folded.slice(0, index))),
     count,
   };
+}
+
+/** After their verb, "nada", "ni" and "ningún" need a "no" or a "sin" before it. */
+function isStranded(negator: string, before: string): boolean {
+  return /^n(?:ada|i)/.test(negator) && !BEFORE_VERB.test(before) && !/\b(?:no|sin) /.test(before);
 }

@@ -1,6 +1,5 @@
-import type { Warning } from '@lorito/contract';
 import type { Quantity } from './quantities';
-import { excerptFrom, type Reading } from './reading';
+import type { Reading } from './reading';
 
 export interface NumberMatch {
   pairs: [Quantity, Quantity][];
@@ -28,6 +27,7 @@ const sameWeeks: Fit = (ours, theirs) => {
   return periods === '15 day,2 week' || periods === '1 week,8 day';
 };
 
+/** Pairs the numbers of two sentences, the surest pairs first. */
 export function matchNumbers(source: Reading, translation: Reading): NumberMatch {
   const ours = new Set(source.quantities);
   const theirs = new Set(translation.quantities);
@@ -40,37 +40,6 @@ export function matchNumbers(source: Reading, translation: Reading): NumberMatch
   takePairs(ours, theirs, sameWeeks);
   pairs.push(...takePairs(ours, theirs, (a, b) => isFirm(a) !== isFirm(b) && sameValue(a, b)));
   return { pairs, missing: [...ours].filter(isFirm), invented: [...theirs].filter(isFirm) };
-}
-
-export function checkNumbers(source: Reading, { missing, invented }: NumberMatch): Warning[] {
-  if (missing.length > 0) return missing.map((quantity) => warningAbout(quantity, source, 'number'));
-  return invented.slice(0, 1).map(({ unit }) => {
-    const replaced = unit && source.quantities.find((quantity) => quantity.unit === unit);
-    return replaced
-      ? warningAbout(replaced, source, 'number')
-      : { kind: 'number', excerpt: excerptFrom(source, 0) };
-  });
-}
-
-export function warningAbout(
-  { unit, excerpt, start, end }: Quantity,
-  source: Reading,
-  otherwise: 'number' | 'unit',
-): Warning {
-  if (unit?.kind === 'price' && (unit.name !== 'pound' || excerpt.includes('£')))
-    return { kind: 'price', excerpt };
-  if (unit) return { kind: givesDose(source) ? 'dose' : otherwise, excerpt };
-  // All of a time or a date, and not only the part that went wrong.
-  const before = /(?:\d{1,4}[:/]){1,2}$/.exec(source.text.slice(0, start))?.[0] ?? '';
-  const after = /^(?:[:/]\d{1,4}){1,2}/.exec(source.text.slice(end))?.[0] ?? '';
-  return { kind: otherwise, excerpt: before + excerpt + after };
-}
-
-export function givesDose({ quantities, tokens }: Reading): boolean {
-  return (
-    quantities.some(({ unit }) => unit?.kind === 'dose') ||
-    /^(?:take|apply|tom[ae]r?|tomel[oa]|aplique|aplicar)$/.test(tokens[0]?.text)
-  );
 }
 
 function takePairs(ours: Set<Quantity>, theirs: Set<Quantity>, fits: Fit): [Quantity, Quantity][] {
@@ -101,13 +70,16 @@ function takeSpelledOut(
       form.replace(/\D/g, ''),
     );
     const free = [...parts].filter(({ start, end }) => !/^an?$/.test(spoken.text.slice(start, end)));
-    const run = runsOf(free).find((each) =>
-      wanted.includes(each.map(({ values }) => String(values[0]).replace(/^0\./, '')).join('')),
-    );
+    const run = runsOf(free).find((each) => wanted.includes(digitsOf(each)));
     if (!run) continue;
     wholes.delete(whole);
     for (const part of run) parts.delete(part);
   }
+}
+
+/** "Twelve fifty" is 1250, and "two and a half" is 25. */
+function digitsOf(parts: Quantity[]): string {
+  return parts.map(({ values }) => String(values[0]).replace(/^0\./, '')).join('');
 }
 
 function runsOf(quantities: Quantity[]): Quantity[][] {
@@ -119,12 +91,4 @@ function runsOf(quantities: Quantity[]): Quantity[][] {
     }
   }
   return runs.filter((run) => run.some(({ form }) => form !== 'digits'));
-}
-
-const NEGATIVE = /(?<![^\s(])-\d+(?:[.,]\d+)?/;
-
-export function checkSign(source: Reading, { text }: Reading): Warning[] {
-  const negative = NEGATIVE.exec(source.text);
-  const keepsSign = /-\d|\b(?:minus|negative|below|menos|bajo cero|negativos?)\b/i.test(text);
-  return negative && !keepsSign ? [{ kind: 'number', excerpt: negative[0] }] : [];
 }

@@ -1,6 +1,5 @@
-import type { Quantity } from './quantities';
-
-type Meaning = Pick<Quantity, 'values' | 'form'>;
+import { textBefore } from '../words';
+import type { NumberMeaning } from './figures';
 
 /** Each pattern is matched against the words around a number, which "#" stands for. The first that fits applies. */
 const PHRASINGS: [RegExp, (value: number, all: number[]) => number[] | undefined][] = [
@@ -30,10 +29,15 @@ const PHRASINGS: [RegExp, (value: number, all: number[]) => number[] | undefined
 const CONTEXT = 20;
 
 /** What a number means, given a set phrase that it stands in. */
-export function inPhrase(meaning: Meaning, sentence: string, start: number, end: number): Meaning {
+export function inPhrase(
+  meaning: NumberMeaning,
+  sentence: string,
+  start: number,
+  end: number,
+): NumberMeaning {
   if (meaning.values[0] === 1) return meaning;
   const around =
-    `${sentence.slice(Math.max(0, start - CONTEXT), start)}#${sentence.slice(end, end + CONTEXT)}`.toLowerCase();
+    `${textBefore(sentence, start, CONTEXT)}#${sentence.slice(end, end + CONTEXT)}`.toLowerCase();
   for (const [pattern, valuesOf] of PHRASINGS) {
     const values = pattern.test(around) && valuesOf(meaning.values[0], meaning.values);
     if (values) return { values, form: 'special' };

@@ -34,12 +34,14 @@ export function tokenise(sentence: string, language: Language): Token[] {
     const attached =
       start === previousEnd || (start === previousEnd + 1 && ' -'.includes(folded[previousEnd]));
     previousEnd = start + written.length;
-    const text = compound
-      ? written
-          .replace(/[. ]/g, '')
-          .replace('º', '°')
-          .replace(/^([ap])m$/, '$1.m.')
-      : written;
-    return { text, start, end: previousEnd, attached };
+    return { text: compound ? standardSpelling(written) : written, start, end: previousEnd, attached };
   });
+}
+
+/** "p. m" becomes "p.m.", "º c" becomes "°c", and "per cent" becomes "percent". */
+function standardSpelling(compound: string): string {
+  return compound
+    .replace(/[. ]/g, '')
+    .replace('º', '°')
+    .replace(/^([ap])m$/, '$1.m.');
 }

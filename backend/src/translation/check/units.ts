@@ -1,7 +1,8 @@
 import type { Warning } from '@lorito/contract';
 import { isUnitSymbol, unitOf, type Unit } from '../numbers/units';
-import { wordSet } from '../words';
-import { givesDose, isFirm, warningAbout, type NumberMatch } from './numbers';
+import { wordSet, type Span } from '../words';
+import { givesDose, warningAbout } from './number-faults';
+import { isFirm, type NumberMatch } from './numbers';
 import type { Quantity } from './quantities';
 import { excerptFrom, type Reading } from './reading';
 import type { Token } from './tokens';
@@ -9,44 +10,64 @@ import type { Token } from './tokens';
 const EVERY = wordSet('every each cada');
 const PER = wordSet('every each per a an cada al por la los las');
 
+/** A sentence with each unit that it names, whether or not beside a number. */
+interface Side extends Reading {
+  units: Map<Unit, Token>;
+}
+
 /** Finds a number with another unit or none, a unit swapped for its like, and a lost "a day" or "every". */
 export function checkUnits(
   source: Reading,
   translation: Reading,
   { pairs, missing }: NumberMatch,
 ): Warning[] {
-  const ours = unitsIn(source);
-  if (ours.size === 0 && pairs.length === 0) return [];
-  const theirs = unitsIn(translation);
-
-  const changed = pairs.filter(([quantity, partner]) => {
-    if (!isFirm(quantity)) return false;
-    if (!quantity.unit)
-      return isFirm(partner) && partner.unit && !ours.has(partner.unit) && !mayGoUnsaid(partner, translation);
-    if (partner.unit && isFirm(partner))
-      return partner.unit !== quantity.unit || losesEvery(quantity, source, translation);
-    return isFirm(partner) && !theirs.has(quantity.unit) && !mayGoUnsaid(quantity, source);
-  });
+  const [ours, theirs] = [source, translation].map((reading): Side => ({
+    ...reading,
+    units: unitsIn(reading),
+  }));
+  const changed = pairs.filter((pair) => changesUnit(pair, ours, theirs));
   if (changed.length > 0) return changed.map(([quantity]) => warningAbout(quantity, source, 'unit'));
 
-  const gained = [...theirs.keys()].filter((unit) => !ours.has(unit));
-  const hasRate = source.quantities.some(({ unit }) => unit?.kind === 'frequency' || unit?.kind === 'dose');
-  return [...ours].flatMap(([unit, token]): Warning[] => {
-    if (theirs.has(unit) || missing.some((quantity) => quantity.unit === unit)) return [];
-    const previous = source.tokens[source.tokens.indexOf(token) - 1];
-    const isRate = unit.kind === 'period' && (PER.has(previous?.text) || /ly$|^diari/.test(token.text));
-    const swapped = gained.some(({ kind }) => kind === unit.kind) && (unit.kind !== 'period' || isRate);
-    if (!swapped && !(isRate && hasRate)) return [];
-    const kind = givesDose(source) ? 'dose' : 'unit';
-    return [
-      {
-        kind,
-        excerpt: token.attached
-          ? source.text.slice(previous.start, token.end)
-          : excerptFrom(source, token.start),
-      },
-    ];
-  });
+  // A lost number has its own warning, which covers its unit.
+  const isReported = (unit: Unit): boolean => missing.some((quantity) => quantity.unit === unit);
+  return [...ours.units]
+    .filter(
+      ([unit, token]) =>
+        !theirs.units.has(unit) && !isReported(unit) && lossMatters(unit, token, ours, theirs),
+    )
+    .map(([, token]) => ({
+      kind: givesDose(source) ? 'dose' : 'unit',
+      excerpt: excerptAround(token, source),
+    }));
+}
+
+function changesUnit([quantity, partner]: [Quantity, Quantity], ours: Side, theirs: Side): boolean {
+  if (!isFirm(quantity) || !isFirm(partner)) return false;
+  if (quantity.unit && partner.unit)
+    return partner.unit !== quantity.unit || losesEvery(quantity, ours, theirs);
+  if (quantity.unit) return !theirs.units.has(quantity.unit) && !mayGoUnsaid(quantity, ours);
+  if (partner.unit) return !ours.units.has(partner.unit) && !mayGoUnsaid(partner, theirs);
+  return false;
+}
+
+/** A unit may go, unless its like took its place or it told how often a dose is due. */
+function lossMatters(unit: Unit, token: Token, ours: Side, theirs: Side): boolean {
+  const swapped = [...theirs.units.keys()].some(
+    (other) => other.kind === unit.kind && !ours.units.has(other),
+  );
+  if (unit.kind !== 'period') return swapped;
+  const isRate = PER.has(tokenBefore(token, ours)?.text ?? '') || /ly$|^diari/.test(token.text);
+  const countsDoses = ours.quantities.some(({ unit }) => unit?.kind === 'frequency' || unit?.kind === 'dose');
+  return isRate && (swapped || countsDoses);
+}
+
+function tokenBefore({ start }: Span, { tokens }: Reading): Token | undefined {
+  return tokens.findLast(({ end }) => end <= start);
+}
+
+function excerptAround(token: Token, source: Reading): string {
+  const previous = token.attached ? tokenBefore(token, source) : undefined;
+  return previous ? source.text.slice(previous.start, token.end) : excerptFrom(source, token.start);
 }
 
 function unitsIn({ tokens, language }: Reading): Map<Unit, Token> {
@@ -67,11 +88,10 @@ function mayGoUnsaid({ unit, start }: Quantity, { text }: Reading): boolean {
 }
 
 /** "Every 8 hours" is not "for 8 hours". */
-function losesEvery({ unit, start }: Quantity, source: Reading, translation: Reading): boolean {
-  const previous = source.tokens.findLast(({ end }) => end <= start);
+function losesEvery(quantity: Quantity, source: Reading, translation: Reading): boolean {
   return (
-    unit?.kind === 'period' &&
-    EVERY.has(previous?.text ?? '') &&
+    quantity.unit?.kind === 'period' &&
+    EVERY.has(tokenBefore(quantity, source)?.text ?? '') &&
     !translation.tokens.some(({ text }) => EVERY.has(text) || text === 'apart')
   );
 }

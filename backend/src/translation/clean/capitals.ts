@@ -3,13 +3,16 @@ import { isUnitSymbol } from '../numbers/units';
 import { isCode } from '../protect/codes';
 import { followsIntroduction } from '../protect/names';
 import { ACRONYMS, COMMON_WORDS, GIVEN_NAMES, PROPER_WORDS, SPELLINGS, WORD_NAMES } from '../word-lists';
-import { anyOf, capitalise, LETTER, wordSet, wordsOf } from '../words';
+import { anyOf, capitalise, LETTER, textBefore, wordSet, wordsOf } from '../words';
 
 const TOKEN = new RegExp(`[${LETTER}\\d]+(?:'[${LETTER}]+)?`, 'g');
 const ONE_LETTER_WORDS: Record<Language, string> = { en: 'A', es: 'AYOEU' };
 const TITLES = wordSet('MR MRS DR SR ST');
 /** Everyday words that are something else when they alone are in capitals. */
 const ALSO_ACRONYMS = wordSet('US WHO IT AM LA UN OR ICE');
+const LONGEST_ACRONYM = 5;
+/** In characters: enough to hold the word on either side. */
+const NEIGHBOUR_REACH = 20;
 const LETTERED = new RegExp(
   `\\b${anyOf(`vitaminas? vitamins? hepatitis type tipo plan letter letra gate puerta terminal zone zona row fila
     group grupo size talla rayos? line linea option opcion section seccion class clase building edificio`)} $`,
@@ -23,7 +26,7 @@ export function isShouted(sentence: string): boolean {
 
 /** Whether a letter at this place is a label, as in "vitamin A" and "rayos x". */
 export function labelsSomething(sentence: string, start: number): boolean {
-  return LETTERED.test(fold(sentence.slice(Math.max(0, start - 12), start)));
+  return LETTERED.test(fold(textBefore(sentence, start, 12)));
 }
 
 /** Gives a sentence the capitals of ordinary prose. Acronyms and codes keep theirs. */
@@ -44,17 +47,17 @@ function isUpper(word: string): boolean {
   return word === word.toUpperCase();
 }
 
+/** Whether a word's capitals are for emphasis, and not those of an acronym. */
 function isStressed(word: string, language: Language): boolean {
-  return (
-    word.length > 5 || (word.length > 1 && COMMON_WORDS[language].has(fold(word)) && !ALSO_ACRONYMS.has(word))
-  );
+  if (word.length > LONGEST_ACRONYM) return true;
+  return word.length > 1 && COMMON_WORDS[language].has(fold(word)) && !ALSO_ACRONYMS.has(word);
 }
 
 function hasLoudNeighbour(sentence: string, start: number, word: string, language: Language): boolean {
   const end = start + word.length;
   const neighbours = [
-    wordsOf(sentence.slice(Math.max(0, start - 20), start)).at(-1),
-    wordsOf(sentence.slice(end, end + 20))[0],
+    wordsOf(textBefore(sentence, start, NEIGHBOUR_REACH)).at(-1),
+    wordsOf(sentence.slice(end, end + NEIGHBOUR_REACH))[0],
   ];
   return neighbours.some((other) => other !== undefined && isUpper(other) && isStressed(other, language));
 }

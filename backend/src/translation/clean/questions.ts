@@ -1,5 +1,5 @@
 import { fold, type Language } from '@lorito/contract';
-import { anyOf, capitalise, LETTER, startsUpper, wordsOf } from '../words';
+import { anyOf, capitalise, capitaliseLike, LETTER, wordsOf } from '../words';
 
 const GREETING = `(?:${anyOf(`hi hello hey excuse_me sorry good_morning and so but
   hola oye oiga disculpe disculpa perdon perdone buenos_dias buenas_tardes buenas_noches y pero entonces`)},? ){0,2}`;
@@ -50,10 +50,7 @@ export function markQuestion(sentence: string, language: Language): string {
   // Whoever types "¿" and accents means "¿Porque llovía?" as it stands.
   if (sentence.includes('¿') && /[áéíóú]/.test(sentence) && /¿porque/i.test(sentence)) return text;
   return openQuestion(text)
-    .replace(OPENING_WORD, (word) => {
-      const accented = ACCENTED.get(word.toLowerCase()) ?? word;
-      return startsUpper(word) ? capitalise(accented) : accented;
-    })
+    .replace(OPENING_WORD, (word) => capitaliseLike(word, ACCENTED.get(word.toLowerCase()) ?? word))
     .replace(IS_AFTER_QUESTION_WORD, 'á');
 }
 

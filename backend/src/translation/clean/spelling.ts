@@ -1,6 +1,6 @@
 import { fold, type Language } from '@lorito/contract';
 import { COMMON_WORDS, SPELLINGS } from '../word-lists';
-import { capitalise, LETTER, LOWER, startsUpper } from '../words';
+import { capitalise, capitaliseLike, LETTER, LOWER, textBefore } from '../words';
 import { labelsSomething } from './capitals';
 
 /** A listed phrase or any one word, but no part of "u-turn", "km/h" or "p.d.". */
@@ -25,7 +25,7 @@ export function respell(sentence: string, language: Language): string {
     const opensSentence = start <= 1 && typed === capitalise(lower) && !/\d/.test(typed);
     if (typed !== lower && !opensSentence) return typed;
     if (typed.length === 1 && isMeantAsLetter(sentence, start, language)) return typed;
-    return startsUpper(typed) ? capitalise(meant) : meant;
+    return capitaliseLike(typed, meant);
   });
 }
 
@@ -46,7 +46,7 @@ function shortened(word: string, language: Language): string {
 
 /** As in "vitamina d", "2 x 3", "5 k", "se escribe con k" and a word that is being spelt out. */
 function isMeantAsLetter(sentence: string, start: number, language: Language): boolean {
-  const before = sentence.slice(Math.max(0, start - 8), start);
+  const before = textBefore(sentence, start, 8);
   const after = sentence.slice(start + 1, start + 5);
   const neighbours = [/(?:^| )([a-z]),? $/i.exec(before)?.[1], /^,? ([a-z])(?:$|[ ,.])/i.exec(after)?.[1]];
   const isWord = (letter: string): boolean =>

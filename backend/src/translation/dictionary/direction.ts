@@ -2,9 +2,9 @@ import type { DictionaryEntry, Language, SpanishRegion, WordRegion } from '@lori
 
 import { entriesOf } from './entries';
 import { GRAMMARS } from './grammars';
-import { keyOf, withoutSurroundingPunctuation } from './spelling';
+import { plainSpelling, withoutSurroundingPunctuation } from './spelling';
 import type { InBothLanguages, Meaning, Word } from './types';
-import { WordIndex } from './wordIndex';
+import { WordIndex } from './word-index';
 
 /** Longer than any set phrase, so that sentences cost nothing. */
 const LONGEST_LOOK_UP = 60;
@@ -34,14 +34,14 @@ export class Direction {
 
   lookUp(text: string): DictionaryEntry[] {
     if (text.length > LONGEST_LOOK_UP) return [];
-    const typed = withoutSurroundingPunctuation(keyOf(text));
+    const typed = withoutSurroundingPunctuation(plainSpelling(text));
     const entries = this.entriesFor(typed);
     return entries.length > 0 ? entries : this.entriesAfterLeadIn(typed);
   }
 
   answer(text: string, region: SpanishRegion): string | undefined {
     if (text.length > LONGEST_LOOK_UP) return undefined;
-    const [reading] = this.index.readingsOf(keyOf(text));
+    const [reading] = this.index.readingsOf(plainSpelling(text));
     if (!reading || reading.inflectedAs) return undefined;
     const [{ word, meaning }] = this.index.usesOf(reading);
     if (word.rank > 1) return undefined;
@@ -49,11 +49,11 @@ export class Direction {
   }
 
   knows(word: string): boolean {
-    return this.index.readingsOf(keyOf(word)).length > 0;
+    return this.index.readingsOf(plainSpelling(word)).length > 0;
   }
 
   spellings(word: string): string[] {
-    return [...new Set(this.index.readingsOf(keyOf(word)).map(({ spelling }) => spelling))];
+    return [...new Set(this.index.readingsOf(plainSpelling(word)).map(({ spelling }) => spelling))];
   }
 
   private entriesFor(typed: string): DictionaryEntry[] {

@@ -1,5 +1,4 @@
-import { otherLanguage } from '@lorito/contract';
-import type { DictionaryEntry, Language, WordSense } from '@lorito/contract';
+import { otherLanguage, type DictionaryEntry, type Language, type WordSense } from '@lorito/contract';
 
 import { exampleWith } from './examples';
 import { parseNotes } from './parse';

@@ -1,5 +1,4 @@
-import { fold } from '@lorito/contract';
-import type { Language } from '@lorito/contract';
+import { fold, type Language } from '@lorito/contract';
 
 import { GRAMMARS } from './grammars';
 import type { InBothLanguages, Meaning, Word } from './types';

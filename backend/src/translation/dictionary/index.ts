@@ -1,8 +1,9 @@
-import { readdirSync, readFileSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import type { DictionaryEntry, Language, SpanishRegion } from '@lorito/contract';
 
+import { readTextFiles } from '../data-files';
 import { Direction } from './direction';
 import { parseFalseFriends, parseMeanings } from './parse';
 
@@ -21,12 +22,8 @@ export interface Dictionary {
 }
 
 export function loadDictionary(folder: string): Dictionary {
-  const read = (...path: string[]) => readFileSync(join(folder, ...path), 'utf8');
-  const meanings = readdirSync(join(folder, 'words'))
-    .filter((name) => name.endsWith('.txt'))
-    .sort()
-    .flatMap((name) => parseMeanings(read('words', name)));
-  const falseFriends = read('false-friends.txt');
+  const meanings = readTextFiles(join(folder, 'words')).flatMap(parseMeanings);
+  const falseFriends = readFileSync(join(folder, 'false-friends.txt'), 'utf8');
   const from = {
     en: new Direction('en', meanings, parseFalseFriends(falseFriends, 'en')),
     es: new Direction('es', meanings, parseFalseFriends(falseFriends, 'es')),

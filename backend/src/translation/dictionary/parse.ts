@@ -1,5 +1,5 @@
-import { partOfSpeechSchema } from '@lorito/contract';
-import type { Language, PartOfSpeech, WordRegion } from '@lorito/contract';
+import { partOfSpeechSchema, type Language, type PartOfSpeech, type WordRegion } from '@lorito/contract';
+import { contentLines } from '../data-files';
 
 import { feminineOf } from './spanish/nouns';
 import type { InBothLanguages, Meaning, Notes, Word } from './types';
@@ -32,21 +32,17 @@ const REGIONS: Record<string, WordRegion> = {
 const LINE = /^([^|]+) \| ([^|]+) \| (.+)$/;
 const WORD = /^(.+?)(?::(\d))?(?: (m|f|f\/el|mf|m\+f|mpl|fpl))?(?: @(.+))?$/;
 
-function contentLines(file: string): string[] {
-  return file.split(/\r?\n/).filter((line) => line !== '' && !line.startsWith('#'));
-}
-
 function parseWord(written: string): Word[] {
-  const parts = WORD.exec(written)!;
-  const gender = GENDERS[parts[3]];
+  const [, text, rank, genderMark, regionCodes] = WORD.exec(written)!;
+  const gender = GENDERS[genderMark];
   const word: Word = {
-    text: parts[1],
-    rank: Number(parts[2] ?? 1),
+    text,
+    rank: Number(rank ?? 1),
     gender: gender?.gender,
     article: gender?.article,
-    regions: parts[4]?.split(' @').map((code) => REGIONS[code]),
+    regions: regionCodes?.split(' @').map((code) => REGIONS[code]),
   };
-  if (parts[3] !== 'm+f') return [word];
+  if (genderMark !== 'm+f') return [word];
   const feminine = feminineOf(word.text);
   return [
     { ...word, otherGender: feminine },
@@ -76,7 +72,8 @@ export function parseNotes(notes: string): Notes {
 function parseMeaning(line: string, partOfSpeech: PartOfSpeech | undefined): Meaning {
   const fields = LINE.exec(line);
   if (!partOfSpeech || !fields) throw new Error(`Malformed dictionary line: ${line}`);
-  return { partOfSpeech, words: { en: parseWords(fields[1]), es: parseWords(fields[2]) }, notes: fields[3] };
+  const [, english, spanish, notes] = fields;
+  return { partOfSpeech, words: { en: parseWords(english), es: parseWords(spanish) }, notes };
 }
 
 /** Reads a file of `words/`. The README beside the data gives the format. */

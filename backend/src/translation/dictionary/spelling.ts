@@ -1,7 +1,7 @@
 import { fold } from '@lorito/contract';
 
 /** The spelling under which a word is filed: lower case, plain apostrophes and single spaces. */
-export function keyOf(text: string): string {
+export function plainSpelling(text: string): string {
   return text.normalize().toLowerCase().replace(/[‘’]/g, "'").replace(/\s+/g, ' ').trim();
 }
 

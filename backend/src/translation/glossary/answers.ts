@@ -1,4 +1,5 @@
 import type { Formality, Language, SpanishRegion } from '@lorito/contract';
+import { capitaliseLike } from '../words';
 import { forRegion, inflects, type Phrase } from './entries';
 import type { PhraseIndex } from './phrase-index';
 import { punctuate, splitEnds } from './punctuation';
@@ -74,5 +75,5 @@ function asks({ formal }: Phrase): boolean {
 
 function withCaseOf(words: string, translation: string, phrase: Phrase): string {
   if (isInCapitals(words) && !ACRONYM.test(phrase.formal)) return translation.toUpperCase();
-  return /^\p{Lu}/u.test(words) ? translation[0].toUpperCase() + translation.slice(1) : translation;
+  return capitaliseLike(words, translation);
 }

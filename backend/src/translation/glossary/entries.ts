@@ -1,6 +1,5 @@
-import { readdirSync, readFileSync } from 'node:fs';
-import { join } from 'node:path';
 import type { Formality, Language, SpanishRegion } from '@lorito/contract';
+import { contentLines, readTextFiles } from '../data-files';
 import { keyOf } from './spelling';
 
 /** One way to say an entry. Its two wordings differ only where Spanish addresses the reader. */
@@ -18,23 +17,18 @@ export interface Phrase extends Record<Formality, string> {
 }
 
 const LINE = /^([^=<>]+) ([=<>]) ([^=<>]+)$/;
+const MARKED_PHRASE = /^(@?)([+*]?)(.*)$/;
 const SINGULAR_OR_PLURAL = /\{(?:([^|}]*)\|)?([^}]*)\}/g;
 const USTED_OR_TU = /\[([^|\]]*)\|([^\]]*)\]/g;
 
 /** Reads every topic file of a folder. The folder's README describes the format. */
 export function readEntries(folder: string): Phrase[] {
-  const topics = readdirSync(folder).filter((name) => name.endsWith('.txt'));
-  return parseEntries(topics.map((name) => readFileSync(join(folder, name), 'utf8')).join('\n'));
+  return readTextFiles(folder).flatMap(parseEntries);
 }
 
 /** Gives the phrases that the entries translate from. */
 export function parseEntries(text: string): Phrase[] {
-  const phrases: Phrase[] = [];
-  for (const line of text.split(/\r?\n/)) {
-    if (line === '' || line.startsWith('#')) continue;
-    for (const entry of singularAndPlural(line)) phrases.push(...parseEntry(entry));
-  }
-  return phrases;
+  return contentLines(text).flatMap(singularAndPlural).flatMap(parseEntry);
 }
 
 /** The first phrase that belongs to the region, or failing that the first of all. */
@@ -53,19 +47,17 @@ function singularAndPlural(line: string): string[] {
 function parseEntry(line: string): Phrase[] {
   const parts = LINE.exec(line);
   if (!parts) throw new Error(`Not a glossary entry: ${line}`);
-  const direction = parts[2];
+  const [, englishSide, direction, spanishSide] = parts;
+  // Each side's phrases point to the other's, so one list is filled after it is handed over.
   const spanish: Phrase[] = [];
-  const english = parts[1].split('; ').map((marked) => parsePhrase(marked, 'en', spanish));
-  for (const marked of parts[3].split('; ')) spanish.push(parsePhrase(marked, 'es', english));
+  const english = englishSide.split('; ').map((marked) => parsePhrase(marked, 'en', spanish));
+  for (const marked of spanishSide.split('; ')) spanish.push(parsePhrase(marked, 'es', english));
   if (direction === '=') return english.concat(spanish);
   return direction === '>' ? english : spanish;
 }
 
 function parsePhrase(marked: string, language: Language, translations: Phrase[]): Phrase {
-  const spain = marked[0] === '@';
-  const alsoName = marked[Number(spain)] === '*';
-  const hinted = alsoName || marked[Number(spain)] === '+';
-  const pattern = marked.slice(Number(spain) + Number(hinted));
+  const [, regionMark, hintMark, pattern] = MARKED_PHRASE.exec(marked)!;
   const inflected = pattern.includes('~');
   const text = inflected ? pattern.replaceAll('~', '') : pattern;
   const addresses = text.includes('[');
@@ -78,8 +70,8 @@ function parsePhrase(marked: string, language: Language, translations: Phrase[])
     language,
     key,
     translations,
-    spain,
-    pattern: hinted ? patternKey : undefined,
-    alsoName,
+    spain: regionMark === '@',
+    pattern: hintMark ? patternKey : undefined,
+    alsoName: hintMark === '*',
   };
 }

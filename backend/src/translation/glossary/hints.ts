@@ -1,4 +1,6 @@
 import type { Language, SpanishRegion } from '@lorito/contract';
+import type { Hint } from '../../engines/translation/engine';
+import type { Span } from '../words';
 import { forRegion, inflects, type Phrase } from './entries';
 import { formsOf } from './forms';
 import type { PhraseIndex } from './phrase-index';
@@ -7,16 +9,6 @@ import { isSpellingOf, keyOf } from './spelling';
 export interface HintOptions {
   source: Language;
   region?: SpanishRegion;
-}
-
-export interface Hint {
-  term: string;
-  meaning: string;
-}
-
-interface Span {
-  start: number;
-  end: number;
 }
 
 interface Word extends Span {
@@ -44,7 +36,8 @@ export function hintKeys({ pattern, language }: Phrase): Iterable<string> {
 }
 
 export function findHints(index: PhraseIndex, sentence: string, { source, region }: HintOptions): Hint[] {
-  let matches = findMatches(index, sentence, source).sort((a, b) => b.end - b.start - (a.end - a.start));
+  const lengthOf = ({ start, end }: Span): number => end - start;
+  let matches = findMatches(index, sentence, source).sort((a, b) => lengthOf(b) - lengthOf(a));
   const hints: Hint[] = [];
   while (matches.length > 0 && hints.length < MAX_HINTS) {
     const { start, end } = matches[0];
@@ -70,7 +63,7 @@ function rarity(key: string): number {
 }
 
 function findMatches(index: PhraseIndex, sentence: string, source: Language): Match[] {
-  const words = wordsOf(sentence);
+  const words = keyedWordsOf(sentence);
   const matches: Match[] = [];
   words.forEach(({ key }, place) => {
     for (const phrase of index[source].get(key) ?? []) {
@@ -99,7 +92,7 @@ function fitsWord(key: string, wanted: string, language: Language): boolean {
   return inflectionsOf(wanted, language)?.has(key) ?? key === wanted;
 }
 
-function wordsOf(sentence: string): Word[] {
+function keyedWordsOf(sentence: string): Word[] {
   return Array.from(sentence.matchAll(WORD), ({ 0: word, index: start }) => ({
     key: keyOf(word),
     start,

@@ -1,6 +1,7 @@
+import type { Hint } from '../../engines/translation/engine';
 import { answerKeys, findAnswer, type Answer, type AnswerOptions } from './answers';
 import { readEntries, type Phrase } from './entries';
-import { findHints, hintKeys, type Hint, type HintOptions } from './hints';
+import { findHints, hintKeys, type HintOptions } from './hints';
 import { indexPhrases } from './phrase-index';
 
 export type { Answer, Hint };

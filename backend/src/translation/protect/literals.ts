@@ -1,4 +1,4 @@
-import { anyOf, trailing } from '../words';
+import { anyOf, withoutTrailing } from '../words';
 import { isCode, isPhoneNumber } from './codes';
 import { LITERAL, MASK, ORNAMENT } from './masks';
 import { EMOJI, OTHER_SCRIPT } from './scripts';
@@ -9,8 +9,10 @@ export interface Protected {
   unmask(text: string): string;
 }
 
+type MaskRange = typeof ORNAMENT | typeof LITERAL;
+
 interface Rule {
-  range: string;
+  range: MaskRange;
   /** A quick test that spares most texts the pattern. */
   clue: RegExp;
   pattern: RegExp;
@@ -26,13 +28,16 @@ const MIN_MASKED_CODE = 5;
 
 const oneOf = (...patterns: string[]): RegExp => new RegExp(patterns.join('|'), 'gu');
 
+const PRIVATE_USE = /[\ue000-\uf8ff]+/g;
+
 const RULES: Rule[] = [
-  { range: ORNAMENT, clue: /[\ue000-\uf8ff]/, pattern: /[\ue000-\uf8ff]+/g },
+  // HTML tags and entities.
   {
     range: ORNAMENT,
     clue: /[<&]/,
     pattern: /<\/?[a-z][a-z\d]{0,9}(?: [a-z-]{1,20}=[^<>\n]{1,200})? ?\/?>|&#?\w{2,8};/g,
   },
+  // Links, e-mail addresses, bare domains and file names, handles and hashtags, paths, snake_case.
   {
     range: LITERAL,
     clue: /[@#_\\/]|\.\w/,
@@ -46,7 +51,9 @@ const RULES: Rule[] = [
     ),
     take: withoutSentenceMarks,
   },
+  // `Code` and {template} fields.
   { range: LITERAL, clue: /[`{]/, pattern: /(?<!\w)`[^`\n]{1,200}`|\$?\{\{?[\w.]{1,40}\}\}?/g },
+  // Words that the model cannot spell.
   {
     range: LITERAL,
     clue: /[\u0100-\u20ab\u20ad-\uffff]/,
@@ -56,11 +63,13 @@ const RULES: Rule[] = [
       String.raw`(?<!\p{Script=Latin})[A-Za-zÀ-ÿ]{0,30}(?:(?![A-ÿ])\p{Script=Latin}|(?<=\p{L})[₀-₉™])[\p{Script=Latin}₀-₉]*`,
     ),
   },
+  // Emoji, and whatever else is still outside Latin-1.
   {
     range: ORNAMENT,
     clue: /[\u0100-\u20ab\u20ad-\uffff]/,
     pattern: oneOf(String.raw`(?:(?![©®](?!\ufe0f))(?:${EMOJI})|[^\s -ÿ€–—\ue000-\uf8ff])+`),
   },
+  // Emoticons.
   {
     range: ORNAMENT,
     clue: /[:;<^]|[xX]D/,
@@ -86,33 +95,31 @@ const RULES: Rule[] = [
 /** Masks whatever must come through unchanged. What is left is Latin-1, €, dashes and white space. */
 export function protect(text: string): Protected {
   const originals = new Map<string, string>();
-  const next = { [ORNAMENT]: ORNAMENT.charCodeAt(0), [LITERAL]: LITERAL.charCodeAt(0) } as Record<
-    string,
-    number
-  >;
-  const unmask = (masked: string): string => masked.replace(MASK, (mask) => originals.get(mask) ?? mask);
   const masks = new Map<string, string>();
+  const nextFree = { [ORNAMENT]: ORNAMENT.charCodeAt(0), [LITERAL]: LITERAL.charCodeAt(0) };
+  const unmask = (masked: string): string => masked.replace(MASK, (mask) => originals.get(mask) ?? mask);
 
-  function maskOf(original: string, range: string): string {
-    const mask = masks.get(original) ?? String.fromCharCode(next[range]++);
+  function maskOf(original: string, range: MaskRange): string {
+    const mask = masks.get(original) ?? String.fromCharCode(nextFree[range]++);
     masks.set(original, mask);
     originals.set(mask, original);
     return mask;
   }
 
-  const masked = RULES.reduce((sofar, { range, clue, pattern, take }, index) => {
-    if (!clue.test(sofar)) return sofar;
-    return sofar.replace(pattern, (match) => {
+  // These go first, so that from here on whatever looks like a mask is one.
+  let masked = text.replace(PRIVATE_USE, (match) => maskOf(match, ORNAMENT));
+  for (const { range, clue, pattern, take } of RULES) {
+    if (!clue.test(masked)) continue;
+    masked = masked.replace(pattern, (match) => {
       const taken = take ? take(match) : match;
-      // What the first rule finds only looks like masks. What a later one finds may hold real ones.
-      return taken ? maskOf(index === 0 ? taken : unmask(taken), range) + match.slice(taken.length) : match;
+      // A match may hold the masks of earlier rules.
+      return taken ? maskOf(unmask(taken), range) + match.slice(taken.length) : match;
     });
-  }, text);
+  }
   return { masked, unmask };
 }
 
 /** A link ends before the sentence's own punctuation, but keeps a bracket that it opened. */
 function withoutSentenceMarks(link: string): string {
-  const marks = trailing(link, link.includes('(') ? /[.,;:!?'\]»*]/ : /[.,;:!?'\]»*)]/);
-  return link.slice(0, link.length - marks.length);
+  return withoutTrailing(link, link.includes('(') ? /[.,;:!?'\]»*]/ : /[.,;:!?'\]»*)]/);
 }

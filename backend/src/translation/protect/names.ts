@@ -1,6 +1,17 @@
 import { fold, type Language } from '@lorito/contract';
 import { COMMON_WORDS, GIVEN_NAMES, PROPER_WORDS, WORD_NAMES } from '../word-lists';
-import { anyOf, LETTER, LOWER, startsLower, UPPER, whole, wordSet, wordsOf, type Span } from '../words';
+import {
+  anyOf,
+  LETTER,
+  LOWER,
+  startsLower,
+  textBefore,
+  UPPER,
+  whole,
+  wordSet,
+  wordsOf,
+  type Span,
+} from '../words';
 
 const NAME_WORD = `(?:O'|Ma?c)?[${UPPER}][${LOWER}]+`;
 const CAPITALISED_RUN = new RegExp(whole(`${NAME_WORD}(?:[ -]${NAME_WORD}){0,7}`), 'g');
@@ -47,12 +58,12 @@ export function findNames(sentence: string, language: Language): Span[] {
 
 /** Whether a name is due at this place, as after "Mrs." or "me llamo". */
 export function followsIntroduction(sentence: string, start: number): boolean {
-  return AFTER_INTRODUCTION.test(textBefore(sentence, start));
+  return AFTER_INTRODUCTION.test(foldedBefore(sentence, start));
 }
 
 function placeIn(run: string, sentence: string, start: number): Span | undefined {
   if (sentence[start - 1] !== ' ') return undefined;
-  const name = AFTER_KIND_OF_PLACE.test(textBefore(sentence, start))
+  const name = AFTER_KIND_OF_PLACE.test(foldedBefore(sentence, start))
     ? run
     : BEFORE_KIND_OF_PLACE.exec(run)?.[0].trim();
   return name && !isHeading(sentence) ? { start, end: start + name.length } : undefined;
@@ -70,8 +81,8 @@ function personIn(run: string, sentence: string, runStart: number, language: Lan
   return undefined;
 }
 
-function textBefore(sentence: string, start: number): string {
-  return fold(sentence.slice(Math.max(0, start - 20), start));
+function foldedBefore(sentence: string, start: number): string {
+  return fold(textBefore(sentence, start, 20));
 }
 
 /** In a heading such as "Diane Sauce" an everyday word is not one. */
@@ -87,7 +98,7 @@ function surnames(words: string[], sentence: string, language: Language): string
 
 function isName(words: string[], { start, end }: Span, sentence: string, language: Language): boolean {
   const [first, second] = words;
-  const before = textBefore(sentence, start);
+  const before = foldedBefore(sentence, start);
   if (NO_SURNAME.has(first) || AFTER_HONOUR.test(before)) return false;
   if (GIVEN_NAMES.has(first)) return true;
   if (AFTER_INTRODUCTION.test(before)) {
@@ -102,9 +113,8 @@ function isName(words: string[], { start, end }: Span, sentence: string, languag
   if (MONTHS_AND_DAYS.has(first)) return acts && second !== undefined;
   if (/[a-z,] $/.test(before)) return true;
   // "Will Smith is my friend", but "Will Anna come?" and "Dolores de cabeza".
-  return second === undefined || OPENING_VERBS.has(first)
-    ? acts && !GIVEN_NAMES.has(second) && !(first === 'dale' && language === 'es')
-    : true;
+  if (second !== undefined && !OPENING_VERBS.has(first)) return true;
+  return acts && !GIVEN_NAMES.has(second) && !(first === 'dale' && language === 'es');
 }
 
 /** In a heading every long word has a capital, so capitals tell nothing. */

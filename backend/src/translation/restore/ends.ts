@@ -1,7 +1,15 @@
 import { fold, type Language } from '@lorito/contract';
 import { openQuestion } from '../clean/questions';
 import { GIVEN_NAMES, PROPER_WORDS } from '../word-lists';
-import { capitalise, startsLower, startsUpper, trailing, uncapitalise, wordsOf } from '../words';
+import {
+  capitalise,
+  startsLower,
+  startsUpper,
+  trailing,
+  uncapitalise,
+  withoutTrailing,
+  wordsOf,
+} from '../words';
 
 const END_MARK = /[.,;:!?]/;
 const ENDS_IN_ABBREVIATION = /\b(?:[ap]\. ?m|etc|UU|U\.S|Uds?|Jr|Inc)$/;
@@ -32,7 +40,7 @@ function matchEnding(source: string, translation: string): string {
   // The languages put a full stop on different sides of a closing quotation mark.
   if ([source, translation].some((text) => ENDS_IN_QUOTE.test(text) && END_MARK.test(text.at(-2) ?? '')))
     return translation;
-  const words = translation.slice(0, translation.length - theirs.length);
+  const words = withoutTrailing(translation, END_MARK);
   const ownStop = theirs.startsWith('.') && !ours.startsWith('.') && ENDS_IN_ABBREVIATION.test(words);
   return words + (ownStop ? '.' : '') + ours.replace(/^\.(?=[^.])/, '');
 }

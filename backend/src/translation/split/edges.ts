@@ -13,6 +13,8 @@ const OPENING = new RegExp(
 const CLOSING_ASIDE = new RegExp(`(?:(?:[:,]| -) ?|(?<=[.!?${LITERAL}]) )[${LITERAL}]\\.?$`);
 /** Bounds the work on a text that is all brackets. What is left goes to the model. */
 const MAX_LAYERS = 40;
+/** Room for any match of `CLOSING_ASIDE`. */
+const LONGEST_ASIDE = 6;
 
 /** Keeps from the model what merely stands around a sentence: emoji, quotation marks, an aside, a price. */
 export function peelEdges(sentence: string): Piece[] {
@@ -36,14 +38,20 @@ function outerLayer(text: string): [number, number] {
   const opening = OPENING.exec(text)?.[0];
   if (opening) return [opening.length, 0];
   const closing =
-    trailing(text, DECORATION_CHARACTER) || CLOSING_ASIDE.exec(text.slice(-6))?.[0] || priceAtEnd(text);
-  if (closing) return [0, closing.length];
+    trailing(text, DECORATION_CHARACTER) ||
+    CLOSING_ASIDE.exec(text.slice(-LONGEST_ASIDE))?.[0] ||
+    priceAtEnd(text);
+  return closing ? [0, closing.length] : enclosingMarks(text);
+}
 
+/** Quotation marks, brackets or marks of emphasis at one end or both, unless there are more of them inside. */
+function enclosingMarks(text: string): [number, number] {
   for (const [open, close] of PAIRS) {
     const opens = text.startsWith(open);
     const closes = text.length > 1 && text.endsWith(close);
     if (!opens && !closes) continue;
-    const depth = text[1] === open || text.at(-2) === close ? Number(opens && closes) + 1 : 1;
+    const doubled = opens && closes && (text[1] === open || text.at(-2) === close);
+    const depth = doubled ? 2 : 1;
     const inside = text.slice(opens ? depth : 0, closes ? -depth : undefined);
     // A lone apostrophe belongs to its word, and a mark after a digit means inches.
     const belongs = opens !== closes && (open === "'" || /\d"$/.test(text));

@@ -13,6 +13,15 @@ interface Line {
   lineBreak: string;
 }
 
+/** What a run of lines looks like as a whole. */
+interface Shape {
+  /** Of its longest line. */
+  width: number;
+  /** Whether it starts, and whether it ends, as a sentence does. */
+  opens: boolean;
+  closes: boolean;
+}
+
 /** No sentence and no item of a list ends with one of these. */
 const DANGLING = wordSet(`the a an of and or but my your our their than because if
   el la los las un una de del al y o pero que con sin para por en su sus mi mis cada`);
@@ -21,6 +30,8 @@ const SENTENCE_END = new RegExp(`[${LETTER}\\d${LITERAL})"][.!?]["')»]?(?: |$)`
 const BROKEN_WORD = new RegExp(`[${LETTER}]{2}-$`);
 /** Lines this long are prose even without a closing full stop. */
 const PROSE_WIDTH = 45;
+/** A line was wrapped only if, with the next word, it would fill this share of the width. */
+const FULL_SHARE = 0.6;
 
 /** Joins the lines of a sentence that was wrapped to fit a page. The lines of a list, a menu or a sign stay apart. */
 export function unwrap(text: string): string {
@@ -55,32 +66,35 @@ function mayRunOn(line: Line, next: Line): boolean {
 }
 
 function joinRun(run: Line[]): string {
-  const width = Math.max(...run.map(({ text }) => text.length));
-  const opens = startsUpper(run[0].text);
-  const closes = SENTENCE_END.test(run[run.length - 1].text);
-
-  function runsOn({ text }: Line, { text: next }: Line): boolean {
-    if (BROKEN_WORD.test(text)) return true;
-    const words = text.split(' ');
-    const last = words[words.length - 1];
-    if (words.length < 2) return false;
-    if (DANGLING.has(last.toLowerCase()) && !/^[A-Z]$/.test(last)) return true;
-    // A wrapped line is one that had little room for the next word.
-    const full = text.length + next.split(' ')[0].length >= 0.6 * width;
-    if (!startsLower(next))
-      return full && closes && text.length >= PROSE_WIDTH / 2 && !opensSentence(next, text);
-    if (text.endsWith(',')) return words.length > 3 || (closes && full);
-    return (opens && closes) || (full && (closes ? words.length > 2 : opens && text.length >= PROSE_WIDTH));
-  }
-
+  const shape: Shape = {
+    width: Math.max(...run.map(({ text }) => text.length)),
+    opens: startsUpper(run[0].text),
+    closes: SENTENCE_END.test(run[run.length - 1].text),
+  };
   let joined = false;
   return run
     .map((line, index) => {
       const raw = joined ? line.raw.trimStart() : line.raw;
-      joined = index + 1 < run.length && runsOn(line, run[index + 1]);
+      joined = index + 1 < run.length && runsOn(line.text, run[index + 1].text, shape);
       return joined ? withJoint(raw.trimEnd(), run[index + 1].text) : raw + line.lineBreak;
     })
     .join('');
+}
+
+function runsOn(line: string, next: string, { width, opens, closes }: Shape): boolean {
+  if (BROKEN_WORD.test(line)) return true;
+  const words = line.split(' ');
+  const last = words[words.length - 1];
+  if (words.length < 2) return false;
+  if (DANGLING.has(last.toLowerCase()) && !/^[A-Z]$/.test(last)) return true;
+
+  const full = line.length + next.split(' ')[0].length >= FULL_SHARE * width;
+  if (!startsLower(next)) {
+    return full && closes && line.length >= PROSE_WIDTH / 2 && !opensSentence(next, line);
+  }
+  if (line.endsWith(',')) return words.length > 3 || (closes && full);
+  if (closes) return opens || (full && words.length > 2);
+  return opens && full && line.length >= PROSE_WIDTH;
 }
 
 /** A capital opens a sentence unless the word always has one, or everything does. */

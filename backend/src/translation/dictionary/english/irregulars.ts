@@ -1,4 +1,5 @@
-import { formTable, wordSet } from '../tables';
+import { wordSet } from '../../words';
+import { formTable } from '../form-table';
 
 /** Verbs that take no regular ending at all. */
 export const AUXILIARIES = formTable(`

@@ -1,4 +1,4 @@
-import { irregularitiesOf } from './irregularVerbs';
+import { irregularitiesOf } from './irregular-verbs';
 import { stemsOf } from './stems';
 import { keepStress, withoutStressMark } from './stress';
 

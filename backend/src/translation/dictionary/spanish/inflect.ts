@@ -1,8 +1,8 @@
 import type { PartOfSpeech } from '@lorito/contract';
 
-import { formTable } from '../tables';
+import { formTable } from '../form-table';
 import { conjugate, infinitiveOf } from './conjugate';
-import { isIrregular } from './irregularVerbs';
+import { isIrregular } from './irregular-verbs';
 import { agreeingForms, pluralsOf, superlativeOf } from './nouns';
 import { stemsOf } from './stems';
 

@@ -1,4 +1,5 @@
-import { formTable, wordSet } from '../tables';
+import { wordSet } from '../../words';
+import { formTable } from '../form-table';
 import { keepStress, withoutStressMark } from './stress';
 
 const PLURALS = formTable(`

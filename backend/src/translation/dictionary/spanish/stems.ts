@@ -1,4 +1,4 @@
-import { wordSet } from '../tables';
+import { wordSet } from '../../words';
 
 const E_TO_IE = wordSet(`
   acertar adherir advertir alentar apretar arrendar arrepentir ascender atender atravesar calentar cegar cerrar

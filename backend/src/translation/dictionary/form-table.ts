@@ -1,8 +1,3 @@
-/** A set of words written with spaces between them. */
-export function wordSet(words: string): Set<string> {
-  return new Set(words.trim().split(/\s+/));
-}
-
 /** Rows written with commas between them, each a headword followed by its forms. */
 export function formTable(rows: string): Map<string, string[]> {
   return new Map(

@@ -1,5 +1,5 @@
-import { fold } from '@lorito/contract';
-import type { Language, PartOfSpeech } from '@lorito/contract';
+import { fold, type Language, type PartOfSpeech } from '@lorito/contract';
+import { append } from '../../lists';
 
 import { GRAMMARS } from './grammars';
 import { lacksOnlyAccents } from './spelling';
@@ -14,12 +14,6 @@ export interface Reading {
 }
 
 const LONGEST_SHELF_NAME = 4;
-
-function append<Value>(lists: Map<string, Value[]>, key: string, value: Value): void {
-  const list = lists.get(key);
-  if (list) list.push(value);
-  else lists.set(key, [value]);
-}
 
 /**
  * One language's headwords and their forms. Forms are made from headwords, never guessed from endings,
