@@ -15,6 +15,8 @@ describe('characters', () => {
       'full-width letters': shifted(0xff41),
       'bold letters': shifted(0x1d41a),
       'circled letters': shifted(0x24d0),
+      'terminal colour codes': (text) =>
+        `\x1b[1;32m${text.replaceAll(' ', '\x1b[0m \x1b[38;5;196m')}\x1b[m\x1b[K`,
       'zero-width spaces': (text) => `\ufeff${[...text].join('\u200b')}`,
       'soft hyphens and direction marks': (text) => `\u202a${[...text].join('\u00ad')}\u202c`,
     }),

@@ -126,6 +126,13 @@ describe('style', () => {
     );
   });
 
+  test('two amounts that differ only in their marks each keep their value', async () => {
+    const text = 'Give 1,250 mg in 1.250 ml.';
+    expect((await translate('en', text, { [text]: 'Dé 1,250 mg en 1.250 ml.' })).text).toBe(
+      'Dé 1250 mg en 1.250 ml.',
+    );
+  });
+
   test('an English date that can be read two ways is pointed out', async () => {
     const script = { 'Come on May 6, 2027.': 'Venga el 6 de mayo de 2027.' };
     expect((await translate('en', 'Come on 5/6/2027.', script)).warnings).toEqual([

@@ -1,3 +1,4 @@
+import { stripVTControlCharacters } from 'node:util';
 import { EMOJI, OTHER_SCRIPT } from '../protect/scripts';
 
 const LOOKALIKES = new Map(
@@ -12,6 +13,7 @@ const LOOKALIKES = new Map(
     '°F': '℉',
   }).flatMap(([plain, fancy]) => Array.from(fancy, (character) => [character, plain])),
 );
+const ALPHABET = 'abcdefghijklmnopqrstuvwxyz';
 const SMALL_CAPITALS = 'ᴀʙᴄᴅᴇꜰɢʜɪᴊᴋʟᴍɴᴏᴘꞯʀꜱᴛᴜᴠᴡxʏᴢ';
 
 const PLAIN = /^[\t\n\r -~¡¿À-ÿ€]*$/;
@@ -24,10 +26,10 @@ const FRACTION = /(\d?)([⅐-⅞])/g;
 const UNUSUAL = new RegExp(`(${EMOJI}|${OTHER_SCRIPT})|[^\\t-\\r -~]`, 'gu');
 const MARKED_LETTER = /(\p{Script=Latin}[\u0300-\u036f]{1,3})[\u0300-\u036f]*/gu;
 
-/** Gives each letter and mark its one plain form, and drops what cannot be seen. White space stays. */
+/** Gives each letter and mark its one plain form, and drops terminal codes and what cannot be seen. White space stays. */
 export function cleanCharacters(text: string): string {
   if (PLAIN.test(text)) return text;
-  return text
+  return stripVTControlCharacters(text)
     .replace(/\u03bc(?=[glmL]\b)/g, 'µ')
     .replace(FRACTION, (_, whole: string, part: string) => `${whole} ${part.normalize('NFKC')}`.trimStart())
     .replace(UNUSUAL, (character, kept?: string) => kept ?? plainForm(character))
@@ -38,5 +40,5 @@ function plainForm(character: string): string {
   if (INVISIBLE.test(character)) return '';
   if (STYLED.test(character)) return character.normalize('NFKC');
   const place = SMALL_CAPITALS.indexOf(character);
-  return place >= 0 ? String.fromCharCode(97 + place) : (LOOKALIKES.get(character) ?? character);
+  return place >= 0 ? ALPHABET[place] : (LOOKALIKES.get(character) ?? character);
 }

@@ -1,7 +1,9 @@
 import { fold, otherLanguage, type Language, type SpanishRegion } from '@lorito/contract';
+import { append } from '../../lists';
 import { SCALES } from '../numbers/number-words';
 import { NUMERAL, readNumeral, writeNumeral } from '../numbers/numerals';
 import { unitOf } from '../numbers/units';
+import { textBefore } from '../words';
 
 /** Scales print kilos and litres to three places, so "1.250 kg" may be little more than one. */
 const WEIGHED = /^\d[.,]\d(?!00)\d\d ?(?:kg|l)\b/i;
@@ -13,28 +15,28 @@ export function localiseNumbers(
   target: Language,
   region?: SpanishRegion,
 ): string {
-  const wanted = Array.from(source.matchAll(NUMERAL), ({ 0: written, index }) => ({
-    written,
-    local: localForm(
+  const byShape = new Map<string, string[]>();
+  const byDigits = new Map<string, string>();
+  for (const { 0: written, index } of source.matchAll(NUMERAL)) {
+    const local = localForm(
       written,
-      source.slice(Math.max(0, index - 2), index),
+      textBefore(source, index, 2),
       source.slice(index, index + 40),
       target,
       region,
-    ),
-  }));
-  if (wanted.length === 0) return translation;
-  const byShape = new Map(wanted.map(({ written, local }) => [shapeOf(written), local]));
-  const byDigits = new Map(
-    wanted.filter(({ written }) => isWhole(written)).map(({ written, local }) => [digitsOf(written), local]),
-  );
-  return translation.replace(
-    NUMERAL,
-    (numeral) =>
-      byShape.get(shapeOf(numeral)) ??
-      (isWhole(numeral) ? byDigits.get(digitsOf(numeral)) : undefined) ??
-      numeral,
-  );
+    );
+    append(byShape, shapeOf(written), local);
+    if (isWhole(written)) byDigits.set(digitsOf(written), local);
+  }
+  if (byShape.size === 0) return translation;
+
+  return translation.replace(NUMERAL, (numeral) => {
+    // The model may swap marks, so only their order tells "1,250" from "1.250". The last serves for any repeats.
+    const alike = byShape.get(shapeOf(numeral)) ?? [];
+    const local = alike.length > 1 ? alike.shift() : alike.at(0);
+    if (local) return local;
+    return isWhole(numeral) ? (byDigits.get(digitsOf(numeral)) ?? numeral) : numeral;
+  });
 }
 
 const shapeOf = (numeral: string): string => numeral.replace(/\D/g, '.');
