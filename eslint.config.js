@@ -5,16 +5,30 @@ import globals from 'globals';
 import typescript from 'typescript-eslint';
 
 /** Each of the app's folders may import only from those after it. */
-const APP_LAYERS = ['screens', 'components', 'hooks', 'stores', 'services', 'domain'];
+const APP_LAYERS = ['screens', 'components', 'hooks', 'stores', 'services', 'constants', 'domain'];
+/** The same for the backend. */
+const BACKEND_LAYERS = ['http', 'ocr', 'translation', 'engines', 'config'];
+/** The workspaces meet only through @lorito/contract, and none of them needs its tests or tools. */
+const OUTSIDE = ['app', 'backend/src', 'backend/test', 'contract', 'dev', 'scripts', 'test'];
 
-function forbidImports(files, folders) {
-  const patterns = [
-    {
-      regex: `^(\\.\\./|@/)+(${folders.join('|')})(/|$)`,
-      message: 'Imports point one way: see docs/architecture.md.',
-    },
-  ];
-  return { files: [files], rules: { 'no-restricted-imports': ['error', { patterns }] } };
+const DEVICE_LIBRARIES = {
+  regex: '^@?(react|expo|zustand)',
+  message: 'domain/ holds pure rules: see docs/architecture.md.',
+};
+
+function forbidImports(files, folders, ...otherPatterns) {
+  const oneWay = {
+    regex: `^(\\.\\./|@/)+(${[...OUTSIDE, ...folders].join('|')})(/|$)`,
+    message: 'Imports point one way: see docs/architecture.md.',
+  };
+  return {
+    files: [files],
+    rules: { 'no-restricted-imports': ['error', { patterns: [oneWay, ...otherPatterns] }] },
+  };
+}
+
+function inLayers(root, layers) {
+  return layers.map((layer, depth) => forbidImports(`${root}/${layer}/**`, layers.slice(0, depth)));
 }
 
 export default defineConfig(
@@ -49,8 +63,8 @@ export default defineConfig(
       '@typescript-eslint/no-explicit-any': 'error',
     },
   },
-  APP_LAYERS.map((layer, depth) => forbidImports(`app/${layer}/**`, ['test', ...APP_LAYERS.slice(0, depth)])),
-  forbidImports('backend/src/ocr/**', ['http']),
-  forbidImports('backend/src/translation/**', ['http', 'ocr']),
-  forbidImports('backend/src/engines/**', ['http', 'ocr', 'translation']),
+  inLayers('app', APP_LAYERS),
+  inLayers('backend/src', BACKEND_LAYERS),
+  forbidImports('app/domain/**', APP_LAYERS.slice(0, -1), DEVICE_LIBRARIES),
+  forbidImports('contract/src/**', []),
 );

@@ -1,4 +1,5 @@
 import sharp from 'sharp';
+import { column, drawPhoto } from '../../backend/test/support/draw-photo';
 import type { SeedEntry } from '../../test/support/seed';
 
 const MENU = [
@@ -13,15 +14,19 @@ function at(daysAgo: number, hours: number, minutes: number): Date {
 }
 
 async function menuPicture(): Promise<string> {
-  const dishes = MENU.map(
-    ([dish, , price], row) =>
-      `<text x="40" y="${140 + row * 46}">${dish}</text>
-       <text x="360" y="${140 + row * 46}" text-anchor="end">${price}</text>`,
+  const dishes = MENU.map(([dish]) => dish);
+  const prices = MENU.map(([, , price]) => price);
+  const rows = { top: 124, pitch: 46, size: 20, ink: '#33261a' };
+  const photo = await drawPhoto(
+    [
+      { text: 'RACIONES', left: 116, top: 52, weight: 'Bold', ink: '#8c2318' },
+      ...column(dishes, { ...rows, left: 40 }),
+      ...column(prices, { ...rows, left: 290 }),
+    ],
+    { width: 400, height: 300, paper: '#f6ecd6' },
   );
-  const drawing = `<svg width="400" height="300" font-family="serif" font-size="20" fill="#33261a">
-    <rect width="400" height="300" fill="#6b4a2f"/><rect x="16" y="16" width="368" height="268" fill="#f6ecd6"/>
-    <text x="200" y="80" font-size="32" text-anchor="middle" fill="#8c2318">RACIONES</text>${dishes.join('')}</svg>`;
-  return `data:image/jpeg;base64,${(await sharp(Buffer.from(drawing)).jpeg().toBuffer()).toString('base64')}`;
+  const jpeg = await sharp(photo).jpeg().toBuffer();
+  return `data:image/jpeg;base64,${jpeg.toString('base64')}`;
 }
 
 function entry(

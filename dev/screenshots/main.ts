@@ -55,11 +55,7 @@ async function shootFeature(feature: string, url: string): Promise<number> {
 }
 
 async function shootAll(): Promise<void> {
-  const backend = await startBackend({
-    LORITO_WORKERS: '1',
-    LORITO_OCR_DOWNLOAD: 'off',
-    LORITO_RATE_LIMIT: 'off',
-  });
+  const backend = await startBackend({ LORITO_WORKERS: '1', LORITO_RATE_LIMIT: 'off' });
   let played = 0;
   for (const file of readdirSync(join(import.meta.dirname, 'scenes'))) {
     played += await shootFeature(basename(file, '.ts'), backend.url);

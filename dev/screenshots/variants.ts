@@ -1,4 +1,4 @@
-import type { Language } from '@lorito/contract';
+import { languageSchema, type Language } from '@lorito/contract';
 
 export interface Variant {
   /** Such as `dark-320-es`. */
@@ -9,7 +9,6 @@ export interface Variant {
 }
 
 const SCHEMES = ['light', 'dark'] as const;
-const LANGUAGES = ['en', 'es'] as const;
 const VIEWPORTS = [
   { width: 390, height: 844 },
   { width: 320, height: 568 },
@@ -17,7 +16,7 @@ const VIEWPORTS = [
 
 export const VARIANTS: Variant[] = SCHEMES.flatMap((colorScheme) =>
   VIEWPORTS.flatMap((viewport) =>
-    LANGUAGES.map((language) => ({
+    languageSchema.options.map((language) => ({
       name: `${colorScheme}-${viewport.width}-${language}`,
       colorScheme,
       viewport,

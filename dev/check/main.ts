@@ -9,11 +9,11 @@
 import { readFileSync } from 'node:fs';
 import { basename } from 'node:path';
 import { parseArgs } from 'node:util';
-import { otherLanguage, type Language, type Warning } from '@lorito/contract';
-import { findFaults } from '../backend/src/translation/check';
-import { read } from '../backend/src/translation/check/reading';
-import { cleanCharacters } from '../backend/src/translation/clean/characters';
-import { cleanSentence, tidyPunctuation } from '../backend/src/translation/clean/sentence';
+import { otherLanguage, type Warning } from '@lorito/contract';
+import { findFaults } from '../../backend/src/translation/check';
+import { read } from '../../backend/src/translation/check/reading';
+import { cleanCharacters } from '../../backend/src/translation/clean/characters';
+import { cleanSentence, tidyPunctuation } from '../../backend/src/translation/clean/sentence';
 import { FAULTS, type Pair } from './planted-faults';
 
 const { values, positionals: files } = parseArgs({
@@ -36,17 +36,19 @@ function pairsIn(file: string): Pair[] {
   return readFileSync(file, 'utf8')
     .split('\n')
     .filter((line) => line.includes('\t'))
-    .flatMap((line) => {
+    .flatMap((line): Pair[] => {
       const [en, es] = cleanCharacters(line).split('\t').map(tidyPunctuation);
       return [
-        { source: en, translation: es, target: 'es' as Language },
-        { source: es, translation: en, target: 'en' as Language },
+        { source: en, translation: es, target: 'es' },
+        { source: es, translation: en, target: 'en' },
       ];
     });
 }
 
 for (const file of files) {
-  for (const [seed, pair] of pairsIn(file).entries()) {
+  for (const [place, pair] of pairsIn(file).entries()) {
+    // A line's two directions share a seed, or each would get only odd or only even ones.
+    const seed = Math.floor(place / 2);
     const language = otherLanguage(pair.target);
     const source = read(cleanSentence(pair.source, language), language);
     const check = (text: string): Warning[] => findFaults(source, { text, finished: true });
@@ -59,7 +61,7 @@ for (const file of files) {
       continue;
     }
     for (const [kind, plant] of Object.entries(FAULTS)) {
-      const faulty = plant(pair, seed >> 1);
+      const faulty = plant(pair, seed);
       if (faulty === undefined || faulty === pair.translation) continue;
       const caught = check(faulty).length > 0;
       count([`planted: ${kind}`, 'planted: all'], caught);
