@@ -22,7 +22,7 @@ export default defineConfig({
   webServer: {
     command: 'node bin/lorito.js',
     url: `${baseURL}/health`,
-    env: { PORT: port, LORITO_HOST: '127.0.0.1', LORITO_WORKERS: '1', LORITO_OCR_DOWNLOAD: 'off' },
+    env: { PORT: port, LORITO_HOST: '127.0.0.1', LORITO_WORKERS: '1', LORITO_DOWNLOAD: 'off' },
     timeout: 180_000,
   },
 });

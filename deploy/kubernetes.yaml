@@ -31,7 +31,7 @@ spec:
           env:
             # The range of your ingress's pods. With a wrong one, all users share one rate limit.
             - { name: LORITO_TRUSTED_PROXIES, value: 10.0.0.0/8 }
-            - { name: LORITO_DOWNLOADS, value: /downloads }
+            - { name: LORITO_MODEL_STORE, value: /downloads }
           resources:
             requests: { cpu: '2', memory: 1536Mi }
             # The number of threads follows the CPU limit.

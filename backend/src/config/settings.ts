@@ -54,8 +54,8 @@ export const SETTINGS = {
     fallback: '',
     help: 'A folder that already holds PP-OCRv6, the better photo reader. Nothing is downloaded when it is set.',
   },
-  ocrDownload: {
-    variable: 'LORITO_OCR_DOWNLOAD',
+  download: {
+    variable: 'LORITO_DOWNLOAD',
     value: onOrOff,
     fallback: 'on',
     help: 'Whether to get PP-OCRv6 from the hub. When off, the built-in Tesseract reads photos.',
@@ -66,8 +66,8 @@ export const SETTINGS = {
     fallback: 'https://huggingface.co',
     help: 'The Hugging Face hub, or a mirror of it.',
   },
-  downloads: {
-    variable: 'LORITO_DOWNLOADS',
+  modelStore: {
+    variable: 'LORITO_MODEL_STORE',
     value: text,
     fallback: '',
     help: 'Where downloaded models are kept. Unless set: .cache/lorito in the home folder.',

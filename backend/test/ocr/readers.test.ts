@@ -79,12 +79,12 @@ test.runIf(PADDLE_FOLDER)(
 
 test('the settings choose where PP-OCR comes from', () => {
   const from = (environment: NodeJS.ProcessEnv) => readerSettings(readSettings(environment));
-  expect(from({ LORITO_OCR_DOWNLOAD: 'off' }).modelFiles).toBeUndefined();
-  expect(from({ LORITO_HUB: 'http://127.0.0.1:1/', LORITO_DOWNLOADS: 'kept' }).modelFiles?.[0]).toMatchObject(
-    {
-      url: expect.stringMatching('^http://127.0.0.1:1/PaddlePaddle/PP-OCRv6_small_det_onnx/resolve/'),
-      path: join('kept', 'PP-OCRv6_small_det_onnx', 'inference.onnx'),
-    },
-  );
+  expect(from({ LORITO_DOWNLOAD: 'off' }).modelFiles).toBeUndefined();
+  expect(
+    from({ LORITO_HUB: 'http://127.0.0.1:1/', LORITO_MODEL_STORE: 'kept' }).modelFiles?.[0],
+  ).toMatchObject({
+    url: expect.stringMatching('^http://127.0.0.1:1/PaddlePaddle/PP-OCRv6_small_det_onnx/resolve/'),
+    path: join('kept', 'PP-OCRv6_small_det_onnx', 'inference.onnx'),
+  });
   expect(() => from({ LORITO_OCR_MODELS: 'nowhere' })).toThrow(/nowhere.*inference.onnx does not exist/);
 });

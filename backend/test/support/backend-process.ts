@@ -3,7 +3,7 @@ import { join } from 'node:path';
 
 export const LORITO = join(import.meta.dirname, '..', '..', '..', 'bin', 'lorito.js');
 
-export const LOOPBACK_ONLY = { PORT: '0', LORITO_HOST: '127.0.0.1', LORITO_OCR_DOWNLOAD: 'off' };
+export const LOOPBACK_ONLY = { PORT: '0', LORITO_HOST: '127.0.0.1', LORITO_DOWNLOAD: 'off' };
 
 export interface BackendProcess {
   url: string;
