@@ -8,6 +8,8 @@ const fixedColors = {
   glass: 'rgba(0, 0, 0, 0.6)',
   /** Behind the camera or a photo. */
   stage: '#33241A',
+  /** Shows through a transparent picture. */
+  paper: '#FFFFFF',
   scrim: 'rgba(24, 16, 10, 0.55)',
 };
 

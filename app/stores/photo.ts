@@ -16,7 +16,7 @@ export type Reading = Exclude<Outcome<PhotoReply>, { status: 'cancelled' }> | { 
 interface PhotoState {
   original: Photo | null;
   framing: Framing;
-  /** The framed and scaled JPEG. Blocks' boxes are in its pixels. */
+  /** The framed and scaled photo. Blocks' boxes are in its pixels. */
   framed: Photo | null;
   reading: Reading;
   request: AbortController | null;
@@ -74,7 +74,10 @@ export async function framePhoto(original: Photo, framing: Framing): Promise<boo
   const earlier = usePhoto.getState().framed;
   try {
     const framed = await photoEditor.render(original, planEdit(original, framing, LIMITS.photoLongSide));
-    if (usePhoto.getState().original !== original) return false;
+    if (usePhoto.getState().original !== original) {
+      photoEditor.discard(framed);
+      return false;
+    }
     usePhoto.setState({ framing, framed, saving: 'unsaved' });
   } catch {
     return tellOf('notPrepared');
@@ -104,7 +107,7 @@ export async function readPhoto(): Promise<void> {
 }
 
 async function storeEntry({ history, thumbnails }: Services, photo: Photo, reply: PhotoReply): Promise<true> {
-  const imagePath = await thumbnails.save(photo.uri);
+  const imagePath = await thumbnails.save(photo);
   let pathInUse: string | null = null;
   try {
     pathInUse = (await history.save({ ...joinBlocks(reply), sourceType: 'camera', imagePath })).entry

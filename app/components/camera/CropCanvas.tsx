@@ -3,6 +3,7 @@ import { Image, StyleSheet, View } from 'react-native';
 import { spacing } from '@/constants/theme';
 import { cameraWording } from '@/constants/wording/camera';
 import { fitInside, type Framing, type Photo, type Size, turnedSize } from '@/domain/framing';
+import { useColors } from '@/hooks/useTheme';
 import { useWording } from '@/hooks/useWording';
 import { CropBox, GRIP_REACH } from './CropBox';
 
@@ -20,6 +21,7 @@ export function CropCanvas({
   onChange,
 }: CropCanvasProps): ReactElement {
   const words = useWording(cameraWording);
+  const { paper } = useColors();
   const reach = 2 * GRIP_REACH;
   // The margin keeps the grips out of the strip where a drag is the system's Back.
   const shown = fitInside(turnedSize(photo, turns), {
@@ -31,7 +33,10 @@ export function CropCanvas({
       <Image
         source={{ uri: photo.uri }}
         accessibilityLabel={words.photo}
-        style={[turnedSize(shown, turns), { transform: [{ rotate: `${90 * turns}deg` }] }]}
+        style={[
+          turnedSize(shown, turns),
+          { backgroundColor: paper, transform: [{ rotate: `${90 * turns}deg` }] },
+        ]}
       />
       <CropBox
         area={area}

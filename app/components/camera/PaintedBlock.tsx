@@ -6,6 +6,9 @@ import { placeBox, splitPrice } from '@/domain/photoText';
 import { paintedSize } from '@/domain/textSize';
 import { themedStyles, useColors } from '@/hooks/useTheme';
 
+/** In ems. The accents of Ñ and Ó stand above so tight a line, and a phone draws nothing outside a text's box. */
+const ACCENT_ROOM = 0.2;
+
 interface PaintedBlockProps {
   block: OcrBlock;
   /** Points for each of the photo's pixels. */
@@ -28,7 +31,9 @@ export const PaintedBlock = memo(function PaintedBlock({
   const { radians, ...place } = placeBox(block.box, scale);
   const { paper, ink, lines } = block.look ?? { paper: colors.card, ink: colors.text, lines: 1 };
   const { words, price } = lines === 1 ? splitPrice(block.translated) : { words: block.translated };
-  const lettering = [styles.lettering, paintedSize(block.translated, place, lines), { color: ink }];
+  const size = paintedSize(block.translated, place, lines);
+  const headroom = size.fontSize * ACCENT_ROOM;
+  const lettering = [styles.lettering, size, { color: ink, paddingTop: headroom, marginTop: -headroom }];
   const bleed = Math.ceil(place.height / lines / 8);
   return (
     <Pressable

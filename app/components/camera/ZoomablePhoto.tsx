@@ -7,6 +7,7 @@ import Animated from 'react-native-reanimated';
 import { radius, spacing } from '@/constants/theme';
 import { cameraWording } from '@/constants/wording/camera';
 import { fitInside, type Photo, type Size } from '@/domain/framing';
+import { useColors } from '@/hooks/useTheme';
 import { useWording } from '@/hooks/useWording';
 import { useZoom } from '@/hooks/useZoom';
 import { IconButton } from '../ui/IconButton';
@@ -23,6 +24,7 @@ interface ZoomablePhotoProps {
 
 export function ZoomablePhoto({ photo, room, children }: ZoomablePhotoProps): ReactElement {
   const words = useWording(cameraWording);
+  const { paper } = useColors();
   const shown = fitInside(photo, { ...room, width: room.width - 2 * spacing.margin });
   const laidOut = { width: OVERSIZE * shown.width, height: OVERSIZE * shown.height };
   const { gesture, style, zoomed, toggle } = useZoom(shown, room);
@@ -31,7 +33,7 @@ export function ZoomablePhoto({ photo, room, children }: ZoomablePhotoProps): Re
       <GestureDetector gesture={gesture}>
         <View collapsable={false} style={StyleSheet.absoluteFill}>
           <Animated.View style={[styles.centre, style]}>
-            <View style={[styles.photo, laidOut]}>
+            <View style={[styles.photo, laidOut, { backgroundColor: paper }]}>
               <Image source={{ uri: photo.uri }} accessibilityLabel={words.photo} style={laidOut} />
               {children(laidOut.width / photo.width)}
             </View>

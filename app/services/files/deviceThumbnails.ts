@@ -7,8 +7,8 @@ const fileAt = (path: string): File => new File(Paths.document, path);
 
 export function createThumbnails(newId: () => string): Thumbnails {
   return {
-    async save(photoUri) {
-      const { uri } = await shrinkPhoto(photoUri);
+    async save(photo) {
+      const { uri } = await shrinkPhoto(photo);
       const path = thumbnailPath(newId());
       folder().create({ idempotent: true });
       await new File(uri).move(fileAt(path));

@@ -165,3 +165,14 @@ test('leaving cancels the request, and deleting all data frees the photos', asyn
     'framed-1.jpg',
   ]);
 });
+
+test('a crop that is finished after Delete all data leaves no file', async () => {
+  const late = { uri: 'late.jpg', width: 2000, height: 1500 };
+  fakes.photoEditor.render.mockImplementationOnce(async () => {
+    dataWiped.emit();
+    return late;
+  });
+  await translateImport();
+  expect(fakes.photoEditor.discard).toHaveBeenCalledWith(late);
+  expect(fakes.photoTranslator.calls).toEqual([]);
+});

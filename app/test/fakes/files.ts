@@ -1,3 +1,4 @@
+import type { Photo } from '@/domain/framing';
 import { thumbnailPath, type Thumbnails } from '@/services/files/thumbnails';
 
 export class FakeThumbnails implements Thumbnails {
@@ -7,10 +8,10 @@ export class FakeThumbnails implements Thumbnails {
   failure: string | null = null;
   private saves = 0;
 
-  save = async (photoUri: string) => {
+  save = async ({ uri }: Photo) => {
     if (this.failure) throw new Error(this.failure);
     const path = thumbnailPath(String(++this.saves));
-    this.files.set(path, photoUri);
+    this.files.set(path, uri);
     return path;
   };
   uriOf = async (path: string) => this.files.get(path) ?? null;

@@ -21,7 +21,7 @@ export async function save(sourceText: string, rest: Partial<TranslationDraft> =
 export async function savePhoto(sourceText: string) {
   return save(sourceText, {
     sourceType: 'camera',
-    imagePath: await services().thumbnails.save('file:///photo.jpg'),
+    imagePath: await services().thumbnails.save({ uri: 'file:///photo.jpg', width: 800, height: 600 }),
   });
 }
 

@@ -1,6 +1,7 @@
 import { Camera } from 'expo-camera';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
+import { Platform } from 'react-native';
 import { planEdit, turnClockwise, WHOLE_PHOTO } from '@/domain/framing';
 import { createHttpPhotoTranslator } from '@/services/backend/photoTranslator';
 import { deviceCamera } from '@/services/camera/camera';
@@ -12,7 +13,7 @@ jest.mock('expo-camera', () => ({
 jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn(), launchCameraAsync: jest.fn() }));
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
-  SaveFormat: { JPEG: 'jpeg' },
+  SaveFormat: { JPEG: 'jpeg', WEBP: 'webp' },
 }));
 
 test.each([
@@ -39,13 +40,18 @@ test('the picker gives a photo, or null when it is closed', async () => {
   ]);
 });
 
-test('a photo is turned, cropped, scaled and saved as JPEG, and its memory is freed', async () => {
+function watchManipulator() {
   const steps = [];
   const step = (name, result) => (value) => (steps.push([name, value]), result());
   const image = { saveAsync: step('save', async () => 'saved'), release: jest.fn() };
   const context = { renderAsync: async () => image, release: jest.fn() };
   for (const name of ['rotate', 'crop', 'resize']) context[name] = step(name, () => context);
   ImageManipulator.manipulate.mockReturnValue(context);
+  return { steps, context, image };
+}
+
+test('a photo is turned, cropped, scaled and saved as JPEG, and its memory is freed', async () => {
+  const { steps, context, image } = watchManipulator();
   const photo = { uri: 'file:///menu.heic', width: 4000, height: 3000 };
 
   expect(await devicePhotoEditor.render(photo, planEdit(photo, turnClockwise(WHOLE_PHOTO), 2000))).toBe(
@@ -58,6 +64,19 @@ test('a photo is turned, cropped, scaled and saved as JPEG, and its memory is fr
     ['save', { format: 'jpeg' }],
   ]);
   expect([context, image].map(({ release }) => release.mock.calls.length)).toEqual([1, 1]);
+});
+
+test('an upright picture is not turned, and its transparency is not left for Android to paint black', async () => {
+  const { steps } = watchManipulator();
+  const picture = { uri: 'file:///label.png', width: 800, height: 600 };
+
+  await devicePhotoEditor.render(picture, planEdit(picture, WHOLE_PHOTO, 2000));
+
+  expect(steps).toMatchObject([
+    ['crop', {}],
+    ['resize', {}],
+    ['save', { format: Platform.OS === 'android' ? 'webp' : 'jpeg' }],
+  ]);
 });
 
 test("the upload describes its file as React Native's networking reads it, reports progress and can be aborted", async () => {

@@ -22,41 +22,38 @@ function filesIn(folder: Directory): string[] {
   return folder.list().flatMap((item) => (item instanceof Directory ? filesIn(item) : item.name));
 }
 
-/** Gives the manipulator's `resize`. */
-function nextPhotoIs(width: number, height: number) {
-  const image = { width, height, release() {}, saveAsync: async () => cached('ImageManipulator/small.jpg') };
-  const context = { resize: jest.fn().mockReturnThis(), renderAsync: async () => image, release() {} };
-  jest.mocked(ImageManipulator.manipulate).mockReturnValue(context);
-  return context.resize;
-}
+const PHOTO = { uri: 'file:///photo.jpg', width: 800, height: 600 };
+const resize = jest.fn().mockReturnThis();
+jest.mocked(ImageManipulator.manipulate).mockReturnValue({
+  crop: jest.fn().mockReturnThis(),
+  resize,
+  renderAsync: async () => ({ release() {}, saveAsync: async () => cached('ImageManipulator/small.jpg') }),
+  release() {},
+});
 
 afterEach(() => thumbnails.removeAll());
 
 test.each([
-  [2000, 1500, { width: 400 }],
-  [900, 2000, { height: 400 }],
-  [300, 200, { width: 300 }],
+  [2000, 1500, { width: 400, height: 300 }],
+  [900, 2000, { width: 180, height: 400 }],
+  [300, 200, { width: 300, height: 200 }],
 ])('a photo of %i × %i is kept at %j, under a relative path', async (width, height, size) => {
-  const resize = nextPhotoIs(width, height);
+  const path = await thumbnails.save({ ...PHOTO, width, height });
 
-  const path = await thumbnails.save('file:///photo.jpg');
-
-  expect(resize).toHaveBeenCalledWith(size);
+  expect(resize).toHaveBeenLastCalledWith(size);
   expect(path).toBe('thumbnails/id.jpg');
   expect(await thumbnails.uriOf(path)).toBe(`${Paths.document.uri}${path}`);
   expect(filesIn(Paths.cache)).toEqual([]);
 });
 
 test('removing goes on past a thumbnail that has already gone', async () => {
-  nextPhotoIs(800, 600);
-  const path = await thumbnails.save('file:///photo.jpg');
+  const path = await thumbnails.save(PHOTO);
   await thumbnails.remove(['thumbnails/gone.jpg', path]);
   expect(await thumbnails.uriOf(path)).toBeNull();
 });
 
 test('removing all leaves no thumbnail, cached photo or export', async () => {
-  nextPhotoIs(800, 600);
-  await thumbnails.save('file:///photo.jpg');
+  await thumbnails.save(PHOTO);
   ['Camera/shot.jpg', 'ImagePicker/picked.jpg', 'ImageManipulator/cropped.jpg'].forEach(cached);
   await shareCsv('history.csv', 'words');
   expect([Paths.document, Paths.cache].flatMap(filesIn)).toHaveLength(5);
