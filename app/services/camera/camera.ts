@@ -20,7 +20,8 @@ export const deviceCamera: Camera = {
     if (obstacle === 'insecure') return obstacle;
     const permission = await ExpoCamera.getCameraPermissionsAsync();
     if (obstacle && permission.status !== 'denied') return obstacle;
-    const asking = mayAsk && !permission.granted && permission.canAskAgain;
+    // `canAskAgain` is not trusted: on Android it turns false when the question was only dismissed.
+    const asking = mayAsk && !permission.granted;
     const { granted } = asking ? await ExpoCamera.requestCameraPermissionsAsync() : permission;
     return granted ? 'granted' : 'denied';
   },

@@ -43,9 +43,9 @@ function subscribe({ onEvent, onLevel }: RecognitionListener): { remove(): void 
   ];
 }
 
+/** `canAskAgain` is not trusted: on Android it turns false when the question was only dismissed. */
 async function askPermission(): Promise<boolean> {
-  const { granted, canAskAgain } = await engine.getPermissionsAsync();
-  return granted || (canAskAgain && (await engine.requestPermissionsAsync()).granted);
+  return (await engine.getPermissionsAsync()).granted || (await engine.requestPermissionsAsync()).granted;
 }
 
 /** iOS would answer for the phone's own language, which says nothing of ours. */

@@ -20,7 +20,7 @@ test.each([
   [{ granted: true }, false, 'granted'],
   [{ granted: false, canAskAgain: true }, true, 'granted'],
   [{ granted: false, canAskAgain: true }, false, 'denied'],
-  [{ granted: false, canAskAgain: false }, true, 'denied'],
+  [{ granted: false, canAskAgain: false }, true, 'granted'],
 ])(
   'with the permission %j and asking %s, a user who would say yes gets %s',
   async (permission, mayAsk, access) => {

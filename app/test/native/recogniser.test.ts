@@ -114,10 +114,11 @@ test.each([
 test.each([
   [true, undefined],
   [false, 'denied'],
-])('after a refusal, where the system may ask again is %s', async (canAskAgain, expected) => {
-  engine.getPermissionsAsync = async () => ({ status: 'denied', granted: false, canAskAgain });
+])('after a dismissed question the system is asked again, and a yes is %s', async (granted, expected) => {
+  engine.getPermissionsAsync = async () => ({ status: 'denied', granted: false, canAskAgain: false });
+  engine.requestPermissionsAsync.mockResolvedValue({ granted });
   await press();
-  expect(engine.start).toHaveBeenCalledTimes(Number(canAskAgain));
+  expect(engine.start).toHaveBeenCalledTimes(Number(granted));
   expect(problem()).toBe(expected);
 });
 
