@@ -1,5 +1,4 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { randomUUID } from 'expo-crypto';
 import { Root } from '@/navigation/Root';
 import { provideServices } from '@/services';
 import { backendAddress } from '@/services/backend/address';
@@ -12,6 +11,7 @@ import { deviceClipboard } from '@/services/device/clipboard';
 import { onCrash } from '@/services/device/crashes';
 import { deviceHaptics } from '@/services/device/haptics';
 import { deviceNetwork } from '@/services/device/network';
+import { newId } from '@/services/device/newId';
 import { keepOfflineCopy } from '@/services/device/offlineCopy';
 import { deviceSystem } from '@/services/device/system';
 import { deviceWakeLock } from '@/services/device/wakeLock';
@@ -24,6 +24,7 @@ import { openConnection } from '@/services/storage/openConnection';
 import { createTrash } from '@/services/storage/trash';
 import { createRecogniser } from '@/services/voice/createRecogniser';
 import { deviceSynthesiser } from '@/services/voice/synthesiser';
+import { unlockSpeech } from '@/services/voice/unlockSpeech';
 import { startApp } from '@/stores/startup';
 import { version } from './package.json';
 
@@ -36,12 +37,12 @@ provideServices({
   diagnostics: createDiagnosticsSender(backend),
   build: { version, backend },
 
-  history: createHistoryRepository(database, randomUUID),
-  conversations: createConversationRepository(database, randomUUID),
+  history: createHistoryRepository(database, newId),
+  conversations: createConversationRepository(database, newId),
   trash: createTrash(database),
-  thumbnails: createThumbnails(randomUUID),
+  thumbnails: createThumbnails(newId),
   preferences: AsyncStorage,
-  newId: randomUUID,
+  newId,
 
   recogniser: createRecogniser(),
   synthesiser: deviceSynthesiser,
@@ -59,5 +60,6 @@ provideServices({
 });
 void startApp();
 keepOfflineCopy();
+unlockSpeech();
 
 export default Root;

@@ -185,4 +185,10 @@ test('over plain HTTP from another machine, typing translates and the screen say
   await app.open(`${elsewhere}/`);
   expect(await app.translate(QUESTION)).toMatch(IN_SPANISH);
   await expect(app.alert('History, microphone and camera need HTTPS')).toHaveCount(1);
+
+  await app.tab('Conversation').click();
+  await app.button('Type in English').click();
+  await page.getByRole('textbox', { name: 'Type in English' }).fill(QUESTION);
+  await app.button('Translate').click();
+  await expect(page.getByRole('region', { name: 'Español' })).toContainText(IN_SPANISH);
 });

@@ -132,3 +132,21 @@ test('a browser with no recogniser says so', async ({ app, page }) => {
 
   await expect(app.alert('This browser can’t recognise speech')).toBeVisible();
 });
+
+test.describe('in a browser on iOS', () => {
+  test.use({ hasTouch: true });
+
+  test('the first tap says nothing aloud, which lets later replies be read by themselves', async ({
+    app,
+    page,
+  }) => {
+    const { spoken } = await standInSynthesiser(page);
+    await page.addInitScript("Object.defineProperty(navigator, 'vendor', { value: 'Apple Computer, Inc.' })");
+    await app.open();
+
+    await app.button('Swap languages').tap();
+    await app.button('Swap languages').tap();
+
+    await expect.poll(spoken).toMatchObject([{ text: '' }]);
+  });
+});
