@@ -5,6 +5,7 @@ import { enterStage } from '@/stores/stage';
 
 interface ScrollerWatch {
   height: number;
+  contentHeight: number;
   scrollerProps: {
     onLayout: (event: LayoutChangeEvent) => void;
     onContentSizeChange: (width: number, height: number) => void;
@@ -22,6 +23,7 @@ export function useClearOfTabParrot(): ScrollerWatch {
   );
   return {
     height,
+    contentHeight,
     scrollerProps: {
       onLayout: ({ nativeEvent }) => setHeight(nativeEvent.layout.height),
       onContentSizeChange: (_, newHeight) => setContentHeight(newHeight),

@@ -1,12 +1,14 @@
 import { useWindowDimensions } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useKeyboardHeight } from './useKeyboardHeight';
 
 const ROOM = { ample: 650, cramped: 550, tight: 430, perInputLine: 150 };
 
 export interface TypingRoom {
   keyboardHeight: number;
-  /** There is no room for the header and the wide Translate button as well as the result. */
+  /** There is room for the wide Translate button as well as the result and its actions. */
+  ample: boolean;
+  /** There is no room for the header. */
   cramped: boolean;
   /** Nor for the language bar. */
   tight: boolean;
@@ -14,16 +16,18 @@ export interface TypingRoom {
   inputLines: { least: number; most: number };
 }
 
-/** How much height the keyboard leaves. In a browser the window itself shrinks, and the keyboard counts as 0. */
+/** How much height the keyboard leaves. */
 export function useTypingRoom(): TypingRoom {
-  const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
+  const keyboardHeight = useKeyboardHeight();
   const { height, fontScale } = useWindowDimensions();
   // Larger text needs more room, though less than in proportion: margins and buttons keep their size.
   const room = (height - keyboardHeight - useSafeAreaInsets().top) / Math.sqrt(fontScale);
+  const ample = room >= ROOM.ample;
   return {
     keyboardHeight,
+    ample,
     cramped: room < ROOM.cramped,
     tight: room < ROOM.tight,
-    inputLines: { least: room < ROOM.ample ? 1 : 2, most: Math.max(2, Math.floor(room / ROOM.perInputLine)) },
+    inputLines: { least: ample ? 2 : 1, most: Math.max(2, Math.floor(room / ROOM.perInputLine)) },
   };
 }

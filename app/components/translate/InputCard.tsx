@@ -73,7 +73,7 @@ function submit(): void {
   submitInput();
 }
 
-/** The input with its Translate button, which moves inside the card when the keyboard leaves little room. */
+/** The input with its Translate button, which moves inside the card when the phone or its keyboard leaves little room. */
 export function InputCard({ onTypingChange }: { onTypingChange: (typing: boolean) => void }): ReactElement {
   const words = useWording(translateWording);
   const language = useSettings((settings) => settings.lastPair.source);
@@ -81,7 +81,7 @@ export function InputCard({ onTypingChange }: { onTypingChange: (typing: boolean
   const online = useDevice((device) => device.online);
   // After a failure, Retry takes the Translate button's job.
   const ready = useTranslate((state) => hasWords(state) && !state.failure) && online;
-  const { cramped, inputLines } = useTypingRoom();
+  const { ample, inputLines } = useTypingRoom();
   const lineHeight = typography.input.lineHeight * useWindowDimensions().fontScale;
   return (
     <>
@@ -105,15 +105,15 @@ export function InputCard({ onTypingChange }: { onTypingChange: (typing: boolean
           <MicButton
             language={language}
             variant={empty ? 'primary' : 'tinted'}
-            size={cramped ? sizes.touch : MIC_SIZE}
+            size={ample ? MIC_SIZE : sizes.touch}
             onTranscript={translateSpoken}
           />
-          {ready && cramped && (
+          {ready && !ample && (
             <IconButton icon={ArrowRight} variant="primary" label={words.translate} onPress={submit} />
           )}
         </View>
       </Card>
-      {ready && !cramped && <Button label={words.translate} onPress={submit} />}
+      {ready && ample && <Button label={words.translate} onPress={submit} />}
     </>
   );
 }

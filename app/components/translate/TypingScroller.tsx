@@ -17,15 +17,17 @@ interface TypingScrollerProps {
 export function TypingScroller({ header, bar, typing, children }: TypingScrollerProps): ReactElement {
   const { keyboardHeight, cramped, tight } = useTypingRoom();
   const scroller = useRef<ScrollView>(null);
-  const { height, scrollerProps } = useClearOfTabParrot();
+  const { height, contentHeight, scrollerProps } = useClearOfTabParrot();
   const [headerHeight, setHeaderHeight] = useState(0);
   const [barHeight, setBarHeight] = useState(0);
   const hidden = cramped ? headerHeight + (tight ? barHeight : 0) : 0;
+  // Android scrolls before it applies the layout of the same frame, so the longer content is waited for.
+  const canHide = hidden > 0 && Math.ceil(contentHeight) >= Math.floor(height + hidden);
 
   useEffect(() => {
     // Not animated, since a browser abandons a smooth scroll at the first keystroke.
-    if (typing && hidden > 0) scroller.current?.scrollTo({ y: hidden, animated: false });
-  }, [typing, hidden, height]);
+    if (typing && canHide) scroller.current?.scrollTo({ y: hidden, animated: false });
+  }, [typing, canHide, hidden, height]);
 
   useEffect(() => {
     if (!cramped) scroller.current?.scrollTo({ y: 0 });

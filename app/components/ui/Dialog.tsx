@@ -20,7 +20,7 @@ export function Dialog({ message, confirm, closeLabel, children, ...overlay }: D
   const words = useWording(commonWording);
   const paddingVertical = useSafeAreaInsets().top + spacing.margin;
   return (
-    <Overlay {...overlay} style={[styles.place, { paddingVertical }]}>
+    <Overlay {...overlay} toastAt="top" style={[styles.place, { paddingVertical }]}>
       <Card style={styles.dialog}>
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
           <AppText role="heading" variant="heading">

@@ -4,6 +4,7 @@ import { type ReactElement, useCallback, useEffect, useRef } from 'react';
 import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 import { spacing } from '@/constants/theme';
 import { useClearOfTabParrot } from '@/hooks/useClearOfTabParrot';
+import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
 import { announce } from '@/stores/announcements';
 import { EmptyState, type EmptyStateProps } from './EmptyState';
 import { PausedWhenHidden } from './PausedWhenHidden';
@@ -44,12 +45,9 @@ export function List<Item>({ subject, ...rest }: ListProps<Item>): ReactElement 
 /** Stands in for a list that has nothing to show. */
 export function EmptyList(props: EmptyStateProps): ReactElement {
   useFocusEffect(useCallback(() => announce(props.title), [props.title]));
+  const paddingBottom = Math.max(useBottomClearance(), useKeyboardHeight());
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      automaticallyAdjustKeyboardInsets
-      contentContainerStyle={[styles.empty, { paddingBottom: useBottomClearance() }]}
-    >
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.empty, { paddingBottom }]}>
       <EmptyState {...props} />
     </ScrollView>
   );

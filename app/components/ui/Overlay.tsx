@@ -5,7 +5,7 @@ import type { ColorName } from '@/constants/theme';
 import { useColors } from '@/hooks/useTheme';
 import { Column } from './Column';
 import { Motion } from './Motion';
-import { ToastHost } from './ToastHost';
+import { ToastHost, type ToastHostProps } from './ToastHost';
 
 export interface OverlayProps {
   visible: boolean;
@@ -16,7 +16,7 @@ export interface OverlayProps {
   children?: ReactNode;
 }
 
-interface FrameProps extends OverlayProps {
+interface FrameProps extends OverlayProps, ToastHostProps {
   backdrop?: ColorName;
   style?: StyleProp<ViewStyle>;
 }
@@ -27,6 +27,7 @@ export function Overlay({
   title,
   onClose,
   backdrop = 'scrim',
+  toastAt,
   style,
   children,
 }: FrameProps): ReactElement | null {
@@ -49,7 +50,7 @@ export function Overlay({
         <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" style={styles.fill}>
           <Column style={style}>{children}</Column>
         </KeyboardAvoidingView>
-        <ToastHost />
+        <ToastHost toastAt={toastAt} />
       </Motion>
     </Modal>
   );

@@ -54,7 +54,7 @@ export function Sheet({ children, footer, closeLabel, ...overlay }: SheetProps):
   const styles = useStyles();
   const paddingTop = useSafeAreaInsets().top + spacing.large;
   return (
-    <Overlay {...overlay} style={[styles.place, { paddingTop }]}>
+    <Overlay {...overlay} toastAt={footer ? 'top' : 'bottom'} style={[styles.place, { paddingTop }]}>
       <SheetSurface>
         <SheetHeading title={overlay.title} closeLabel={closeLabel} onClose={overlay.onClose} />
         <ScrollView

@@ -1,8 +1,8 @@
 import { type ReactElement, useEffect, useId } from 'react';
 import { View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, shadows, spacing } from '@/constants/theme';
+import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
 import { themedStyles } from '@/hooks/useTheme';
 import { enterStage, useStage } from '@/stores/stage';
 import { dismissToast, useToast } from '@/stores/toast';
@@ -12,14 +12,23 @@ import { TextButton } from './TextButton';
 
 const ABOVE_TAB_BAR = 100;
 
+export interface ToastHostProps {
+  /** `top` is for where buttons lie in the toast's usual place. */
+  toastAt?: 'top' | 'bottom';
+}
+
 /** Draws the toast. An overlay covers the root's host, so each has its own, and the topmost draws. */
-export function ToastHost(): ReactElement | null {
+export function ToastHost({ toastAt = 'bottom' }: ToastHostProps): ReactElement | null {
   const styles = useStyles();
   const id = useId();
   const topmost = useStage((stage) => stage.toastHosts.at(-1) === id);
   const toast = useToast((state) => state.toast);
-  const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
-  const bottom = Math.max(useSafeAreaInsets().bottom + ABOVE_TAB_BAR, keyboardHeight + spacing.gap);
+  const keyboardHeight = useKeyboardHeight();
+  const insets = useSafeAreaInsets();
+  const distances = {
+    top: insets.top + spacing.small,
+    bottom: Math.max(insets.bottom + ABOVE_TAB_BAR, keyboardHeight + spacing.gap),
+  };
   useEffect(() => enterStage('toastHosts', id), [id]);
 
   if (!toast || !topmost) return null;
@@ -29,7 +38,13 @@ export function ToastHost(): ReactElement | null {
     action?.onPress();
   };
   return (
-    <View style={[styles.place, action ? styles.touchable : styles.untouchable, { bottom }]}>
+    <View
+      style={[
+        styles.place,
+        action ? styles.touchable : styles.untouchable,
+        { [toastAt]: distances[toastAt] },
+      ]}
+    >
       <Motion
         key={message}
         role="alert"
