@@ -17,6 +17,8 @@ export type MicStatus = 'closed' | 'locked' | 'opening' | 'open' | 'held';
 
 /** A finger may wander this far while its owner talks. */
 const HOLD_SLACK = 400;
+/** Or a scroller would take a wandering finger, and end the hold. Android needs the second. */
+const KEEP_THE_TOUCH = { cancelable: false, blockNativeResponder: true };
 /** A touch is followed by its own `onPress` within this time. */
 const ECHO_MS = 400;
 
@@ -56,7 +58,7 @@ export function useMic(mic: Mic): {
     status,
     active,
     pressProps: {
-      cancelable: false,
+      ...KEEP_THE_TOUCH,
       pressRetentionOffset: HOLD_SLACK,
       onPressIn() {
         touchedUntil.current = Infinity;

@@ -45,7 +45,12 @@ export function Navigator(): ReactElement {
         <Stack.Screen name="Crop" component={CropScreen} />
         <Stack.Screen name="Photo" component={PhotoScreen} />
       </Stack.Group>
-      <Stack.Screen name="Settings" component={SettingsScreen} />
+      {/* From iOS 26 a drag to the right anywhere goes back, which the rate slider needs for itself. */}
+      <Stack.Screen
+        name="Settings"
+        component={SettingsScreen}
+        options={{ fullScreenGestureEnabled: false }}
+      />
       <Stack.Screen name="About" component={AboutScreen} />
       <Stack.Screen name="Phrasebook" component={PhrasebookScreen} />
       <Stack.Screen name="Detail" component={DetailScreen} />

@@ -5,7 +5,7 @@ import Languages from 'lucide-react-native/icons/languages';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import RotateCcwClock from 'lucide-react-native/icons/rotate-ccw-clock';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Platform, View, type ViewProps } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Touchable } from '@/components/ui/Touchable';
 import { radius, shadows, spacing } from '@/constants/theme';
@@ -22,6 +22,12 @@ const ICONS: Record<keyof TabParams, LucideIcon> = {
   History: RotateCcwClock,
 };
 
+/** iOS ignores the roles of a tab and its list. This older name has VoiceOver call them tabs. */
+const TAB_LIST = Platform.select<ViewProps>({
+  ios: { accessibilityRole: 'tabbar', collapsable: false },
+  default: { role: 'tablist' },
+});
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
   const colors = useColors();
@@ -29,7 +35,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   return (
     <View style={styles.place}>
       <PeekingParrot tab={state.index} tabCount={state.routes.length} />
-      <View role="tablist" style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.small) }]}>
+      <View {...TAB_LIST} style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.small) }]}>
         {state.routes.map((route, index) => {
           const name = route.name as keyof TabParams;
           const Icon = ICONS[name];

@@ -68,7 +68,8 @@ export function CropBox({ area, shown, onChange }: CropBoxProps): ReactElement {
         <CropGrip
           key={edge}
           accessible
-          role="slider"
+          // iOS knows a slider only by this name.
+          accessibilityRole="adjustable"
           aria-label={words.edges[edge]}
           aria-valuemin={0}
           aria-valuemax={100}

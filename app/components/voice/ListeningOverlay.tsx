@@ -27,6 +27,8 @@ function ListeningSheet({ session, children }: PropsWithChildren<{ session: Sess
     <Motion
       role="dialog"
       aria-modal
+      // A View does not pass aria-modal on to iOS.
+      accessibilityViewIsModal
       aria-label={words.mic}
       from={{ opacity: 0 }}
       to={{ opacity: 1 }}

@@ -113,3 +113,10 @@ test('a refused microphone shows a lock and leads to Settings, and a grant there
   await press('Voice input');
   expect(recogniser.open).toBe(true);
 });
+
+test('a screen reader cannot reach what the listening sheet covers', async () => {
+  await open();
+  await press('Voice input');
+  expect(screen.getByLabelText('Stop')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Voice input')).toHaveProp('accessibilityViewIsModal', true);
+});
