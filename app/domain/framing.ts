@@ -1,3 +1,5 @@
+import { clamp } from './clamp';
+
 export interface Size {
   width: number;
   height: number;
@@ -28,10 +30,6 @@ export interface PhotoEdit {
 export const WHOLE_PHOTO: Framing = { turns: 0, area: { left: 0, top: 0, right: 1, bottom: 1 } };
 
 const SMALLEST_SHARE = 0.08;
-
-function clamp(value: number, least: number, most: number): number {
-  return Math.max(least, Math.min(value, most));
-}
 
 export function turnedSize({ width, height }: Size, turns: number): Size {
   return turns % 2 ? { width: height, height: width } : { width, height };

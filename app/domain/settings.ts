@@ -1,5 +1,6 @@
 import { formalitySchema, languagePairSchema, pairFrom, spanishRegionSchema } from '@lorito/contract';
 import { z } from 'zod';
+import { clamp } from './clamp';
 
 export const SPEECH_RATE = { min: 0.5, max: 1.5, step: 0.1 } as const;
 
@@ -32,5 +33,5 @@ export function parseSettings(stored: string | null): Settings {
 
 /** Sums of tenths, and a phone's slider, give values such as 1.2000000476. */
 export function nearestSpeechRate(rate: number): number {
-  return Math.min(SPEECH_RATE.max, Math.max(SPEECH_RATE.min, Number(rate.toFixed(1))));
+  return clamp(Number(rate.toFixed(1)), SPEECH_RATE.min, SPEECH_RATE.max);
 }

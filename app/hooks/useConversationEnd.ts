@@ -1,8 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { conversationWording } from '@/constants/wording/conversation';
 import { endConversation, settleTurns } from '@/stores/conversationVisit';
 import { showToast } from '@/stores/toast';
+import { useShortcuts } from './useShortcuts';
 import { useWording } from './useWording';
 
 interface ConversationEnd {
@@ -17,13 +17,9 @@ interface ConversationEnd {
 
 export function useConversationEnd(): ConversationEnd {
   const words = useWording(conversationWording);
-  const navigation = useNavigation();
+  const { openHistory } = useShortcuts();
   const [ending, setEnding] = useState(false);
   const [untranslated, setUntranslated] = useState(0);
-
-  function openHistory(): void {
-    navigation.navigate('Tabs', { screen: 'History', params: { filter: 'all' } }, { pop: true });
-  }
 
   async function endAnyway(): Promise<void> {
     setUntranslated(0);

@@ -2,12 +2,12 @@ import { useEffect, useState } from 'react';
 import { historyWording } from '@/constants/wording/history';
 import { nameDay, nextMidnight } from '@/domain/dates';
 import { services } from '@/services';
-import { useDevice } from '@/stores/device';
+import { useAppLanguage } from './useAppLanguage';
 import { useWording } from './useWording';
 
 /** "Today", "Yesterday" or the date, kept true past midnight. */
 export function useDayName(date: Date): string {
-  const language = useDevice((device) => device.language);
+  const language = useAppLanguage();
   const { recentDays } = useWording(historyWording);
   const [now, setNow] = useState(() => new Date());
 

@@ -4,7 +4,6 @@ import { failureWording } from '@/constants/wording/failures';
 import { type StorageProblem, storageProblemOf } from '@/domain/failures';
 import type { TranslationDraft } from '@/domain/history';
 import { type Services, services } from '@/services';
-import type { SavedEntry } from '@/services/storage/history';
 import { wordsOf } from './device';
 import { changeSettings, useSettings } from './settings';
 import { incidents } from './signals';
@@ -43,10 +42,6 @@ export async function addToHistory<Result>(
   alreadyShown?: ProblemTest,
 ): Promise<Result | null> {
   return useSettings.getState().saveHistory ? changeHistory(change, alreadyShown) : null;
-}
-
-export function saveTranslation(draft: TranslationDraft): Promise<SavedEntry | null> {
-  return addToHistory(({ history }) => history.save(draft));
 }
 
 /** For a save that the user asked for: runs it now or, with Save history off, offers "Turn on and save". */

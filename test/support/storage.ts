@@ -74,7 +74,7 @@ export async function storeDatabase(page: Page, database: Uint8Array): Promise<v
 }
 
 /** The SQLite file as it stands. */
-export async function storedDatabase(page: Page): Promise<Buffer> {
+async function storedDatabase(page: Page): Promise<Buffer> {
   return databaseIn(await readPool(page))!;
 }
 

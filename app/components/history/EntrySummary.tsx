@@ -8,9 +8,9 @@ import { formatDate } from '@/domain/dates';
 import type { Translation } from '@/domain/history';
 import type { HistoryView } from '@/domain/historyList';
 import { type Excerpt, excerptOf } from '@/domain/search';
+import { useAppLanguage } from '@/hooks/useAppLanguage';
 import { themedStyles } from '@/hooks/useTheme';
 import { useWording } from '@/hooks/useWording';
-import { useDevice } from '@/stores/device';
 import { SourceBadge } from './SourceBadge';
 
 function Line({
@@ -35,7 +35,7 @@ interface EntrySummaryProps extends HistoryView, Omit<TouchableProps, 'children'
 export function EntrySummary({ entry, filter, search, style, ...rest }: EntrySummaryProps): ReactElement {
   const styles = useStyles();
   const words = useWording(historyWording);
-  const language = useDevice((device) => device.language);
+  const language = useAppLanguage();
   const source = excerptOf(entry.sourceText, search);
   const target = excerptOf(entry.targetText, search);
   // Starred entries have no day headings.

@@ -5,6 +5,7 @@ import { Header } from '@/components/ui/Header';
 import { EmptyList } from '@/components/ui/List';
 import { Screen } from '@/components/ui/Screen';
 import { historyWording } from '@/constants/wording/history';
+import { useShortcuts } from '@/hooks/useShortcuts';
 import { useWording } from '@/hooks/useWording';
 import { Unread, type UnreadProps } from './Unread';
 
@@ -19,7 +20,7 @@ interface MissingScreenProps {
 export function MissingScreen({ title, goneMessage, reading }: MissingScreenProps): ReactElement {
   const words = useWording(historyWording);
   const navigation = useNavigation();
-  const openHistory = (): void => navigation.navigate('Tabs', { screen: 'History' }, { pop: true });
+  const { openHistory } = useShortcuts();
   return (
     <Screen layout="bare" header={<Header title={title} onBack={navigation.goBack} />}>
       {reading.data === null ? (

@@ -4,8 +4,8 @@ import { RowLabel } from '@/components/ui/RowLabel';
 import { spacing } from '@/constants/theme';
 import { formatDate } from '@/domain/dates';
 import type { SourceType } from '@/domain/history';
+import { useAppLanguage } from '@/hooks/useAppLanguage';
 import { useDayName } from '@/hooks/useDayName';
-import { useDevice } from '@/stores/device';
 import { SourceBadge } from './SourceBadge';
 
 interface OriginProps {
@@ -17,7 +17,7 @@ interface OriginProps {
 
 /** How and when a record was made. */
 export function Origin({ type, label, at }: OriginProps): ReactElement {
-  const language = useDevice((device) => device.language);
+  const language = useAppLanguage();
   const date = new Date(at);
   return (
     <View style={styles.origin}>

@@ -8,14 +8,14 @@ import { radius, spacing } from '@/constants/theme';
 import { commonWording } from '@/constants/wording/common';
 import { formatDate } from '@/domain/dates';
 import type { Turn } from '@/domain/history';
+import { useAppLanguage } from '@/hooks/useAppLanguage';
 import { useColors } from '@/hooks/useTheme';
 import { useWording } from '@/hooks/useWording';
-import { useDevice } from '@/stores/device';
 
 /** A bubble in the speaker's colour: the phone's owner on the right, the person opposite on the left. */
 export function RecordedTurn({ turn }: { turn: Turn }): ReactElement {
   const { languages } = useWording(commonWording);
-  const language = useDevice((device) => device.language);
+  const language = useAppLanguage();
   const backgroundColor = useColors()[`${turn.sourceLang}Surface`];
   const ink = `${turn.sourceLang}Ink` as const;
   const translation = { text: turn.targetText, language: turn.targetLang };

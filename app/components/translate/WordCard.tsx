@@ -7,9 +7,9 @@ import { Card, Divider } from '@/components/ui/Card';
 import { SpeakButton } from '@/components/voice/SpeakButton';
 import { radius, sizes, spacing } from '@/constants/theme';
 import { dictionaryWording } from '@/constants/wording/dictionary';
+import { useAppLanguage } from '@/hooks/useAppLanguage';
 import { themedStyles } from '@/hooks/useTheme';
 import { useWording } from '@/hooks/useWording';
-import { useDevice } from '@/stores/device';
 import { Dimmable } from './Dimmable';
 import type { ResultProps } from './resultProps';
 
@@ -26,7 +26,7 @@ function withArticle(word: string, article?: string): string {
 function Sense({ sense, source, current }: PartProps & { sense: WordSense }): ReactElement {
   const styles = useStyles();
   const words = useWording(dictionaryWording);
-  const reader = useDevice((device) => device.language);
+  const reader = useAppLanguage();
   const target = otherLanguage(source);
   const word = withArticle(sense.translation, sense.article);
   const note = [sense.gender && words.genders[sense.gender], sense.label?.[reader]]
@@ -75,7 +75,7 @@ function Sense({ sense, source, current }: PartProps & { sense: WordSense }): Re
 function Entry({ entry, ...part }: PartProps & { entry: DictionaryEntry }): ReactElement {
   const styles = useStyles();
   const words = useWording(dictionaryWording);
-  const reader = useDevice((device) => device.language);
+  const reader = useAppLanguage();
   return (
     <Card style={styles.entry}>
       <View style={[styles.line, styles.headword]}>

@@ -8,10 +8,10 @@ import { themedStyles } from '@/hooks/useTheme';
 interface ScreenProps {
   header?: ReactNode;
   /**
-   * `scroll` and `fixed` have margins and gaps, and end clear of the tab bar or the home bar.
+   * `scroll` has margins and gaps, and ends clear of the tab bar or the home bar.
    * `bare` leaves those to a list of your own: see `useBottomClearance`.
    */
-  layout?: 'scroll' | 'fixed' | 'bare';
+  layout?: 'scroll' | 'bare';
   children?: ReactNode;
 }
 
@@ -39,7 +39,7 @@ export function Screen({ header, layout = 'scroll', children }: ScreenProps): Re
           {children}
         </ScrollView>
       ) : (
-        <View style={[styles.fill, layout === 'fixed' && padded]}>{children}</View>
+        <View style={styles.fill}>{children}</View>
       )}
     </View>
   );

@@ -3,6 +3,7 @@ import {
   type ExpoSpeechRecognitionOptions,
 } from 'expo-speech-recognition';
 import { Platform } from 'react-native';
+import { clamp } from '@/domain/clamp';
 import { onDeviceModes, systemModes } from '@/domain/listening/modes';
 import type { RecognitionMode } from '@/domain/listening/types';
 import { answerOr } from './patience';
@@ -38,7 +39,7 @@ function subscribe({ onEvent, onLevel }: RecognitionListener): { remove(): void 
     engine.addListener('error', ({ error }) => error !== 'aborted' && onEvent(errorEvent(error))),
     engine.addListener('end', () => onEvent({ type: 'ended' })),
     engine.addListener('volumechange', ({ value }) =>
-      onLevel(Math.min(1, Math.max(0, (value - VOLUME.quiet) / (VOLUME.loud - VOLUME.quiet)))),
+      onLevel(clamp((value - VOLUME.quiet) / (VOLUME.loud - VOLUME.quiet), 0, 1)),
     ),
   ];
 }

@@ -1,0 +1,6 @@
+import type { Language } from '@lorito/contract';
+import { useDevice } from '@/stores/device';
+
+export function useAppLanguage(): Language {
+  return useDevice((device) => device.language);
+}
