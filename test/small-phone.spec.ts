@@ -29,6 +29,8 @@ test('a toast stays off the buttons of a dialog', async ({ app, page }) => {
   await page.clock.pauseAt(Date.now() + 60_000);
   await app.button('Delete').click();
   await app.button('Clear history').click();
+  // The list's rows now report their sizes late, the deleted one too, which must not throw.
+  await page.clock.runFor(600);
 
   const dialog = page.locator('[aria-modal]');
   await expectAbove(dialog.getByRole('alert'), dialog.getByRole('checkbox'));

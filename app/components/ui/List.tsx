@@ -7,6 +7,7 @@ import { useClearOfTabParrot } from '@/hooks/useClearOfTabParrot';
 import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
 import { announce } from '@/stores/announcements';
 import { EmptyState, type EmptyStateProps } from './EmptyState';
+import { ListCell } from './ListCell';
 import { PausedWhenHidden } from './PausedWhenHidden';
 import { useBottomClearance } from './Screen';
 
@@ -31,6 +32,7 @@ export function List<Item>({ subject, ...rest }: ListProps<Item>): ReactElement 
       <FlashList
         ref={list}
         drawDistance={DRAW_AHEAD}
+        CellRendererComponent={ListCell}
         keyboardShouldPersistTaps="handled"
         onScrollBeginDrag={Keyboard.dismiss}
         maintainVisibleContentPosition={NO_ANCHOR}
