@@ -91,3 +91,12 @@ test('while no replacement can start jobs are refused, and the pool recovers by 
   await vi.waitUntil(() => pool.ready, 60_000);
   expect((await pool.run('again')).job).toBe('again');
 });
+
+test('a job for a lent worker that has since gone is refused, and does not hang', async () => {
+  const pool = await startPool();
+  const lateJob = pool.withWorker(async (turn) => {
+    await pool.close();
+    return turn('late');
+  });
+  await expect(lateJob).rejects.toMatchObject({ code: 'busy' });
+});

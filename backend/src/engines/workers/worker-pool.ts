@@ -77,6 +77,8 @@ export class WorkerPool<Job, Result> {
 
   private async runOn(thread: JobThread<Job, Result>, job: Job, signal?: AbortSignal): Promise<Result> {
     signal?.throwIfAborted();
+    // A lent worker can be lost before its job is ready.
+    if (this.closed || !this.running.has(thread)) throw this.unavailable();
     const cancel = (): void => thread.cancel();
     signal?.addEventListener('abort', cancel);
     try {
