@@ -8,12 +8,12 @@ import { commonWording } from '@/constants/wording/common';
 import { themedStyles } from '@/hooks/useTheme';
 import { useWording } from '@/hooks/useWording';
 import { copyText } from '@/stores/clipboard';
-import { Warnings } from '../translation/Warnings';
-import { AppText } from '../ui/AppText';
-import { TextButton } from '../ui/TextButton';
-import { Touchable } from '../ui/Touchable';
-import { SpeakButton } from '../voice/SpeakButton';
-import { SpokenText } from '../voice/SpokenText';
+import { Warnings } from '@/components/shared/Warnings';
+import { AppText } from '@/components/ui/AppText';
+import { TextButton } from '@/components/ui/TextButton';
+import { Touchable } from '@/components/ui/Touchable';
+import { SpeakButton } from '@/components/voice/SpeakButton';
+import { SpokenText } from '@/components/voice/SpokenText';
 
 const MARKER = 26;
 

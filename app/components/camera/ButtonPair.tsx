@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '@/constants/theme';
-import { Button, type ButtonProps } from '../ui/Button';
+import { Button, type ButtonProps } from '@/components/ui/Button';
 
 /** Side by side, or one over the other where large text leaves no room. */
 export function ButtonPair({ lesser, main }: { lesser: ButtonProps; main: ButtonProps }): ReactElement {

@@ -6,12 +6,12 @@ import { commonWording } from '@/constants/wording/common';
 import { usePhotoFlow } from '@/hooks/usePhotoFlow';
 import { useWording } from '@/hooks/useWording';
 import type { CameraAccess } from '@/services/camera/camera';
-import { PermissionHelp } from '../permissions/PermissionHelp';
-import { OfflineBanner } from '../translation/OfflineBanner';
-import { Button } from '../ui/Button';
-import { EmptyState } from '../ui/EmptyState';
-import { Header } from '../ui/Header';
-import { Screen } from '../ui/Screen';
+import { PermissionHelp } from '@/components/permissions/PermissionHelp';
+import { OfflineBanner } from '@/components/shared/OfflineBanner';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Header } from '@/components/ui/Header';
+import { Screen } from '@/components/ui/Screen';
 
 export function CameraTrouble({ cause }: { cause: Exclude<CameraAccess, 'granted'> }): ReactElement {
   const words = useWording(cameraWording);

@@ -10,7 +10,7 @@ import type { Size } from '@/domain/framing';
 import { usePhotoFlow } from '@/hooks/usePhotoFlow';
 import { themedStyles } from '@/hooks/useTheme';
 import { useWording } from '@/hooks/useWording';
-import { IconButton, type IconButtonProps } from '../ui/IconButton';
+import { IconButton, type IconButtonProps } from '@/components/ui/IconButton';
 
 /** The ground of every screen that shows the camera or a photo, dark in both schemes. */
 export function DarkStage({ children }: PropsWithChildren): ReactElement {

@@ -7,8 +7,8 @@ import { themedStyles, useColors } from '@/hooks/useTheme';
 import { useWording } from '@/hooks/useWording';
 import { services } from '@/services';
 import { changeSettings, useSettings } from '@/stores/settings';
-import { AppText } from '../ui/AppText';
-import { Touchable } from '../ui/Touchable';
+import { AppText } from '@/components/ui/AppText';
+import { Touchable } from '@/components/ui/Touchable';
 
 export function PairPill(): ReactElement {
   const { languages, swapLanguages } = useWording(commonWording);

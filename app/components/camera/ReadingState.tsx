@@ -10,7 +10,7 @@ import { usePhotoFlow } from '@/hooks/usePhotoFlow';
 import { useColors } from '@/hooks/useTheme';
 import { useWording } from '@/hooks/useWording';
 import { readPhoto } from '@/stores/photo';
-import { EmptyState, type EmptyStateProps } from '../ui/EmptyState';
+import { EmptyState, type EmptyStateProps } from '@/components/ui/EmptyState';
 import { ButtonPair } from './ButtonPair';
 
 function Notice(props: EmptyStateProps): ReactElement {

@@ -9,11 +9,11 @@ import { usePhotoFlow } from '@/hooks/usePhotoFlow';
 import { useShutter } from '@/hooks/useShutter';
 import { themedStyles } from '@/hooks/useTheme';
 import { useWording } from '@/hooks/useWording';
-import { OfflineBanner } from '../translation/OfflineBanner';
-import { AppText } from '../ui/AppText';
-import { BrandFill } from '../ui/BrandFill';
-import { IconButton } from '../ui/IconButton';
-import { Touchable } from '../ui/Touchable';
+import { OfflineBanner } from '@/components/shared/OfflineBanner';
+import { AppText } from '@/components/ui/AppText';
+import { BrandFill } from '@/components/ui/BrandFill';
+import { IconButton } from '@/components/ui/IconButton';
+import { Touchable } from '@/components/ui/Touchable';
 import { PairPill } from './PairPill';
 
 const SHUTTER = 80;

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { cameraWording } from '@/constants/wording/camera';
 import type { TranslatedText } from '@/domain/history';
 import { useWording } from '@/hooks/useWording';
-import { OriginalCard, TranslationCard } from '../history/EntryTexts';
-import { Sheet } from '../ui/Sheet';
+import { OriginalCard, TranslationCard } from '@/components/history/EntryTexts';
+import { Sheet } from '@/components/ui/Sheet';
 
 export function WholeTextSheet({
   text,

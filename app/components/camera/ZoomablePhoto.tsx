@@ -10,7 +10,7 @@ import { fitInside, type Photo, type Size } from '@/domain/framing';
 import { useColors } from '@/hooks/useTheme';
 import { useWording } from '@/hooks/useWording';
 import { useZoom } from '@/hooks/useZoom';
-import { IconButton } from '../ui/IconButton';
+import { IconButton } from '@/components/ui/IconButton';
 
 /** Phones draw a view at its laid-out size and then stretch that, so it is laid out larger to stay sharp when zoomed. */
 const OVERSIZE = 2;

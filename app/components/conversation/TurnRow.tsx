@@ -3,7 +3,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Warnings } from '@/components/translation/Warnings';
+import { Warnings } from '@/components/shared/Warnings';
 import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
 import { Touchable } from '@/components/ui/Touchable';

@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { StarButton } from '@/components/translation/StarButton';
+import { StarButton } from '@/components/shared/StarButton';
 import type { Translation } from '@/domain/history';
 import { setEntryStarred } from '@/stores/history';
 

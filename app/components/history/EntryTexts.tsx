@@ -1,10 +1,10 @@
 import Maximize2 from 'lucide-react-native/icons/maximize-2';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { CopyButton } from '@/components/translation/CopyButton';
-import { ShowLarge } from '@/components/translation/ShowLarge';
-import { SpeakButtons } from '@/components/translation/SpeakButtons';
-import { Warnings } from '@/components/translation/Warnings';
+import { CopyButton } from '@/components/shared/CopyButton';
+import { ShowLarge } from '@/components/shared/ShowLarge';
+import { SpeakButtons } from '@/components/shared/SpeakButtons';
+import { Warnings } from '@/components/shared/Warnings';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Warnings } from '@/components/translation/Warnings';
+import { Warnings } from '@/components/shared/Warnings';
 import { AppText } from '@/components/ui/AppText';
 import { SpeakButton } from '@/components/voice/SpeakButton';
 import { SpokenText } from '@/components/voice/SpokenText';

@@ -1,8 +1,8 @@
 import type { Language } from '@lorito/contract';
 import type { ReactElement } from 'react';
-import { CopyButton } from '@/components/translation/CopyButton';
-import { ShowLarge } from '@/components/translation/ShowLarge';
-import { StarButton } from '@/components/translation/StarButton';
+import { CopyButton } from '@/components/shared/CopyButton';
+import { ShowLarge } from '@/components/shared/ShowLarge';
+import { StarButton } from '@/components/shared/StarButton';
 import type { Phrase } from '@/domain/phrases';
 import { useTextStar } from '@/hooks/useTextStar';
 import { useWordedPhrase } from '@/hooks/useWordedPhrase';

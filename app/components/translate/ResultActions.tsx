@@ -1,10 +1,10 @@
 import Maximize2 from 'lucide-react-native/icons/maximize-2';
 import { type ReactElement, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { CopyButton } from '@/components/translation/CopyButton';
-import { ShowLarge } from '@/components/translation/ShowLarge';
-import { SpeakButtons } from '@/components/translation/SpeakButtons';
-import { StarButton } from '@/components/translation/StarButton';
+import { CopyButton } from '@/components/shared/CopyButton';
+import { ShowLarge } from '@/components/shared/ShowLarge';
+import { SpeakButtons } from '@/components/shared/SpeakButtons';
+import { StarButton } from '@/components/shared/StarButton';
 import { IconButton } from '@/components/ui/IconButton';
 import { spacing } from '@/constants/theme';
 import { commonWording } from '@/constants/wording/common';

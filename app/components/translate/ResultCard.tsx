@@ -1,7 +1,7 @@
 import { otherLanguage } from '@lorito/contract';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { ActivityIndicator, View } from 'react-native';
-import { Warnings } from '@/components/translation/Warnings';
+import { Warnings } from '@/components/shared/Warnings';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';

@@ -9,7 +9,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ParrotNote } from '@/components/parrot/ParrotNote';
 import { Section } from '@/components/settings/Section';
-import { CopyButton } from '@/components/translation/CopyButton';
+import { CopyButton } from '@/components/shared/CopyButton';
 import { AppText } from '@/components/ui/AppText';
 import { Header } from '@/components/ui/Header';
 import { RowLabel, type RowLabelProps } from '@/components/ui/RowLabel';

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { MissingScreen } from '@/components/history/MissingScreen';
 import { Origin } from '@/components/history/Origin';
 import { RecordedTurn } from '@/components/history/RecordedTurn';
-import { CopyButton } from '@/components/translation/CopyButton';
+import { CopyButton } from '@/components/shared/CopyButton';
 import { Header } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
 import { spacing } from '@/constants/theme';

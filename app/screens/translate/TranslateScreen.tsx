@@ -7,7 +7,7 @@ import { StorageBanner } from '@/components/translate/StorageBanner';
 import { TranslateHeader } from '@/components/translate/TranslateHeader';
 import { TypingScroller } from '@/components/translate/TypingScroller';
 import { Welcome } from '@/components/translate/Welcome';
-import { OfflineBanner } from '@/components/translation/OfflineBanner';
+import { OfflineBanner } from '@/components/shared/OfflineBanner';
 import { Screen } from '@/components/ui/Screen';
 import { visitTranslate } from '@/stores/translate';
 
