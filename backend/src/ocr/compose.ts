@@ -5,8 +5,8 @@ import type { Dictionary } from '../translation/dictionary';
 import { guessLanguage } from '../translation/language-guess';
 import { layOut, type Block } from './layout';
 import { mendBlock } from './mending';
-import { withoutStrayMarks } from './mending/marks';
-import { isNutritionLabel, mendGrams } from './mending/units';
+import { withoutLastDot, withoutStrayMarks } from './mending/marks';
+import { isNutritionLabel, mendGrams, unlikelyGrams } from './mending/units';
 import { withoutNoise } from './noise';
 import type { PrintedLine } from './print';
 
@@ -18,7 +18,10 @@ export interface TextBlock extends Pick<Block, 'box' | 'look'> {
   doubts: string[];
 }
 
-/** A photo is in a language if this share of its letters are. One that is in both is translated the way that was asked. */
+/**
+ * A photo is in a language if this share of its letters are. One that is in both is translated the way that
+ * was asked.
+ */
 const TELLING_SHARE = 0.22;
 
 /** From a reader's lines to finished blocks in reading order, and the language to translate them from. */
@@ -27,7 +30,13 @@ export function compose(
   expected: Language,
   { knows, spellings }: Dictionary,
 ): { blocks: TextBlock[]; source: Language } {
-  const tidy = lines.map((line) => ({ ...line, text: withoutStrayMarks(line.text) }));
+  const texts = lines.map(({ text }) => withoutStrayMarks(text));
+  const hasWholePrices =
+    texts.some((text) => text.includes('\t')) && !texts.some((text) => /\d[.,]\d/.test(text));
+  const tidy = lines.map((line, i) => ({
+    ...line,
+    text: hasWholePrices ? withoutLastDot(texts[i]) : texts[i],
+  }));
   const guess = (text: string): Language | undefined => guessLanguage(text, knows);
   const laidOut = layOut(
     withoutNoise(tidy, (word) => knows(word, 'es') || knows(word, 'en')),
@@ -43,7 +52,8 @@ export function compose(
     const language = isBilingual ? (guessed ?? source) : source;
     const mended = mendBlock(rows, language, (word) => spellings(word, language));
     const text = hasNutrients ? mendGrams(mended) : mended;
-    return { text, box, look, language, doubts: doubtfulNumbers(lines, text) };
+    const doubts = new Set([...doubtfulNumbers(lines, text), ...(hasNutrients ? unlikelyGrams(text) : [])]);
+    return { text, box, look, language, doubts: [...doubts] };
   });
   return { blocks, source };
 }
@@ -66,6 +76,6 @@ function languageOf(
 
 function doubtfulNumbers(lines: PrintedLine[], text: string): string[] {
   const doubted = lines.filter(({ confidence }) => confidence <= CONFIDENCE.doubtful);
-  const numbers = new Set(text.match(/\d+([.,:]\d+)*/g));
-  return [...numbers].filter((number) => doubted.some((line) => line.text.includes(number)));
+  const numbers = text.match(/\d+([.,:]\d+)*/g) ?? [];
+  return numbers.filter((number) => doubted.some((line) => line.text.includes(number)));
 }

@@ -145,12 +145,28 @@ describe('mending', () => {
     expect(textsOf([printed(text, 0, 0)], language)).toEqual([text]);
   });
 
+  test('the last dot on the way to a price is no decimal point', () => {
+    expect(textsOf(printedColumn(['Sopa ...... 12', 'Flan .14']))).toEqual(['Sopa 12', 'Flan 14']);
+    expect(textsOf([printed('Arroz negro ......', 0, 0), printed('.24', 200, 0)])).toEqual([
+      'Arroz negro 24',
+    ]);
+    expect(textsOf([printed('Paper bag', 0, 0), printed('.25', 200, 0)], 'en')).toEqual(['Paper bag .25']);
+  });
+
   test('on a nutrition label, a last 9 with no unit is a g', () => {
     const label = [
       ...printedColumn(['Energía', 'Grasas', 'Sal']),
       ...printedColumn(['219 kcal', '129', '0,9 g'], 300),
     ];
     expect(textsOf(label)).toEqual(['Energía 219 kcal', 'Grasas 12 g', 'Sal 0,9 g']);
+  });
+
+  test('a weight that must have lost its comma is doubted', () => {
+    const label = [
+      ...printedColumn(['Energía', 'Grasas', 'Sal']),
+      ...printedColumn(['219 kcal', '135 g', '0,125 g'], 300),
+    ];
+    expect(compose(label, 'es', dictionary).blocks.map(({ doubts }) => doubts)).toEqual([[], ['135'], []]);
   });
 
   test('elsewhere no number changes', () => {

@@ -7,7 +7,10 @@ export interface Picture {
   height: number;
 }
 
-/** Marks on the scale that both readers share. Under `legible` a line is mostly wrong, and over `sure` nearly always right. */
+/**
+ * Marks on the scale that both readers share. Under `legible` a line is mostly wrong, and over `sure`
+ * nearly always right.
+ */
 export const CONFIDENCE = { legible: 0.5, doubtful: 0.75, sure: 0.85 };
 
 export interface Reading {

@@ -67,3 +67,8 @@ export function coveredShare(ribbon: Ribbon, others: Ribbon[]): number {
   const points = ribbon.map((_, i) => spineAt(ribbon, (i + 0.5) / ribbon.length));
   return points.filter((point) => others.some((other) => covers(other, point))).length / points.length;
 }
+
+/** By more than their ends' margins. */
+export function overlap(a: Ribbon, b: Ribbon): boolean {
+  return Math.max(coveredShare(a, [b]), coveredShare(b, [a])) > 0.25;
+}

@@ -24,7 +24,8 @@ export function groupByAxis(ribbons: Ribbon[]): [main: Ribbon[], crosswise: Ribb
   ];
 }
 
-function legibility(lines: TextLine[]): number {
+/** How much text was read, and how surely. */
+export function legibility(lines: TextLine[]): number {
   return sum(
     lines.map(({ text, confidence }) => text.replace(/[^\p{L}\p{N}]/gu, '').length * confidence ** 3),
   );

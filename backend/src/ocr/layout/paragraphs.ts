@@ -1,6 +1,6 @@
 import type { Language } from '@lorito/contract';
 import { centreOf, widthOf } from '../../engines/ocr/geometry';
-import { quantile, ratio } from '../../engines/ocr/numbers';
+import { ratio } from '../../engines/ocr/numbers';
 import { startsLower } from '../../translation/words';
 import type { Row } from './rows';
 import { pitch } from './stacks';
@@ -21,7 +21,7 @@ export type GuessLanguage = (text: string) => Language | undefined;
 
 /** A row with fewer words than this is more likely an item or a heading than a line of prose. */
 const PROSE_WORDS = 6;
-/** A pitch this many times the stack's usual one parts two paragraphs. */
+/** A pitch this many times the closest one nearby parts two paragraphs. */
 const PARAGRAPH_PITCH = 1.25;
 
 /** The place between two rows, where a block may end. */
@@ -36,18 +36,18 @@ interface Seam {
   isInSign: boolean;
 }
 
-/** Cuts a stack into what a person would translate as one piece: a paragraph, a heading, a dish with its price. */
+/**
+ * Cuts a stack into what a person would translate as one piece: a paragraph, a heading, a dish with its
+ * price.
+ */
 export function splitParagraphs(stack: Row[], guessLanguage: GuessLanguage): Row[][] {
-  const usualPitch = quantile(
-    stack.slice(1).map((row, i) => pitch(stack[i], row)),
-    0.3,
-  );
+  const pitches = stack.slice(1).map((row, i) => pitch(stack[i], row));
   const isInSign = readsAsOneMessage(stack);
   const blocks = [[stack[0]]];
   stack.slice(1).forEach((below, i) => {
     const [block, above] = [blocks[blocks.length - 1], stack[i]];
     const around = stack.slice(Math.max(0, i - 2), i + 4);
-    const isWide = pitch(above, below) > PARAGRAPH_PITCH * usualPitch;
+    const isWide = pitches[i] > PARAGRAPH_PITCH * Math.min(...pitches.slice(Math.max(0, i - 3), i + 4));
     if (runsOn({ block, above, below, around, isWide, isInSign }, guessLanguage)) block.push(below);
     else blocks.push([below]);
   });
@@ -120,7 +120,10 @@ function runsOnInProse(seam: Seam): boolean {
   );
 }
 
-/** Capitals hide where a sentence starts, so a sign is told from a list by its shape and by how its rows end and begin. */
+/**
+ * Capitals hide where a sentence starts, so a sign is told from a list by its shape and by how its rows end
+ * and begin.
+ */
 function readsAsOneMessage(stack: Row[]): boolean {
   const cues = stack
     .slice(1)

@@ -119,11 +119,15 @@ function withTableHeads(rows: Row[]): Row[] {
   return joined;
 }
 
-/** A tab marks where dots led to a price. A wide gap counts the same. */
+/** A tab marks where dots led to a price, and a wide gap counts the same. */
+function followOn(before: PlacedLine, line: PlacedLine): string {
+  // The last of the dots is often read with the price.
+  if (before.text.endsWith('\t')) return line.text.replace(/^\./, '');
+  return (line.left - before.right > 0.6 * line.size ? '\t' : ' ') + line.text;
+}
+
 function toRow(lines: PlacedLine[]): Row {
-  const spaced = lines.map(
-    (line, i) => (i > 0 && line.left - lines[i - 1].right > 0.6 * line.size ? '\t' : ' ') + line.text,
-  );
+  const spaced = lines.map((line, i) => (i > 0 ? followOn(lines[i - 1], line) : line.text));
   const cells = spaced
     .join('')
     .split('\t')

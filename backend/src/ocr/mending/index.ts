@@ -14,7 +14,7 @@ export function mendBlock(rows: string[], language: Language, spellings: Spellin
 
 function joinRows(above: string, below: string, language: Language, spellings: Spellings): string {
   // What is left of the dots that led to a price.
-  if (isAmount(below)) return `${above.replace(/(?<=\p{L}{5})\.{1,3}$/u, '')} ${below}`;
+  if (isAmount(below)) return `${above.replace(/((?<=\p{L}{5})\.| ?\.{2,3})$/u, '')} ${below}`;
   if (!/\S-$/.test(above)) return `${above} ${below}`;
   const [start, end] = [/\p{L}+(?=-$)/u.exec(above.slice(-40))?.[0], /^\p{L}+/u.exec(below)?.[0]];
   if (!start || !end || startsLower(start.slice(-1)) !== startsLower(end)) return above + below;

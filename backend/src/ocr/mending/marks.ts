@@ -11,7 +11,7 @@ export function withoutStrayMarks(line: string): string {
     .replace(DOTS, (dots, at: number, whole: string) =>
       isLeader(dots, whole.slice(0, at), whole.slice(at + dots.length)) ? '\t' : dots,
     )
-    .trim()
+    .replace(/^\s+| +$/g, '')
     .replace(/^([:;'‘`´~]|“(?!.*[”"])|\[(?!.*\])|\{)\s*/, '')
     .replace(/^([^[]*?)\s*[\]}]$/, '$1')
     .replace(/^(· ?|[e*] (?=\p{Lu}\p{Ll}))/u, '• ')
@@ -25,4 +25,9 @@ function isLeader(dots: string, before: string, after: string): boolean {
   if (count === 1 && dots.includes('·')) return false;
   const leadsToPrice = /^ ?[\p{Sc}\d]/u.test(after);
   return count > 3 || (count > 1 && leadsToPrice) || (count < 3 && (dots.startsWith(' ') || !before));
+}
+
+/** On a page where dots lead to prices and no number has decimals, one dot before a price is the last of those. */
+export function withoutLastDot(line: string): string {
+  return line.replace(/(^| )\.(?=\d\d$)/, '\t').trimStart();
 }

@@ -7,13 +7,14 @@ import { requireReadableAmount } from '../text-limit';
 import { groupByAxis, pointing, turnUpright, type Recognise } from '../upright';
 import { parseAlphabet } from './alphabet';
 import { detectLines } from './detect';
+import { withLoneDigits } from './lone-digits';
 import { modelPath } from './model-files';
 import { recogniseLines } from './recognise';
 import { stackedRows } from './stacked-rows';
 
 /** The pixels that the detector looks at. Its time grows with them, and most print is found at a glance. */
 const GLANCE = 600_000;
-const CLOSE_LOOK = 1_600_000;
+const CLOSE_LOOK = 1_300_000;
 /** At a glance, lines that come out thinner than this many pixels run together or are missed. */
 const FINE_PRINT = 11;
 
@@ -39,7 +40,7 @@ export async function loadPaddleReader({ modelFolder, threads }: ReaderSetup): P
       const { read, unread } = await turnUpright(ribbons, recognise);
       return [...read, ...(await recognise(unread))];
     };
-    const [main, crosswise] = groupByAxis(await findLines(detector, picture));
+    const [main, crosswise] = groupByAxis(await locateLines(detector, picture));
     const lines = await readAll(main);
     for (const line of await readAll(crosswise)) {
       const downwards = pointing(line.ribbon, angleOf((lines[0] ?? line).ribbon) + Math.PI / 2);
@@ -47,12 +48,12 @@ export async function loadPaddleReader({ modelFolder, threads }: ReaderSetup): P
       const isColumn = rows.length > 1 && mean(rows.map(({ confidence }) => confidence)) > line.confidence;
       lines.push(...(isColumn ? rows : [line]));
     }
-    return lines;
+    return withLoneDigits(picture, lines, recognise);
   };
 }
 
 /** Longest first. */
-async function findLines(detector: InferenceSession, picture: Picture): Promise<Ribbon[]> {
+async function locateLines(detector: InferenceSession, picture: Picture): Promise<Ribbon[]> {
   let ribbons = await detectLines(detector, picture, GLANCE);
   const scale = Math.sqrt(GLANCE / (picture.width * picture.height));
   if (quantile(ribbons.map(thicknessOf), 0.3) * scale < FINE_PRINT)

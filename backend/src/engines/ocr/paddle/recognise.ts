@@ -23,7 +23,7 @@ const BATCH_WIDTH = 1_200;
 const MOST_STRETCH = 1.12;
 
 /** A page with more characters than this is read narrower, which is quicker and costs an accent now and then. */
-const DENSE_PAGE = { characters: 1_200, narrowest: 0.75 };
+const DENSE_PAGE = { characters: 1_200, narrowest: 0.85 };
 
 interface Batch {
   ribbons: Ribbon[];

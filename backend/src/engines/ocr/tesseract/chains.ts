@@ -6,7 +6,10 @@ import type { Letter } from './letters';
 
 /** The widest gap inside a line, in letter heights. */
 const WORD_GAP = 1.5;
-/** Paper left round the letters, in letter heights. The ends have room for the punctuation that is too small to find. */
+/**
+ * Paper left round the letters, in letter heights. The ends have room for the punctuation that is too small
+ * to find.
+ */
 const MARGINS = { across: 0.28, along: 0.5 };
 
 interface Link {
@@ -28,7 +31,10 @@ function linkBetween(a: Letter, first: Rect, b: Letter): Link[] {
   return [{ a, b, cost: (Math.max(0, gap) + taller - shared) / taller }];
 }
 
-/** Rows of letters. The closest pairs are joined first, so words are whole before a stray mark can bridge two lines. */
+/**
+ * Rows of letters. The closest pairs are joined first, so words are whole before a stray mark can bridge
+ * two lines.
+ */
 export function chainLetters(letters: Letter[]): Letter[][] {
   const links = letters.flatMap((a) => {
     const bounds = boundsAlong(a, a.angle);

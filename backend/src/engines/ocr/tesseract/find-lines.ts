@@ -12,7 +12,6 @@ import {
   type Ribbon,
   type Rung,
 } from '../ribbon';
-import { requireReadableAmount } from '../text-limit';
 import { chainLetters, ribbonAround } from './chains';
 import { inkMasks } from './ink';
 import { findLetters } from './letters';
@@ -46,8 +45,6 @@ export function findLines(picture: Picture): Ribbon[] {
   for (const { ribbon, promise } of candidates.sort((a, b) => b.promise - a.promise)) {
     if (promise > MIN_PROMISE && !repeats(ribbon, ribbons)) ribbons.push(ribbon);
   }
-  const long = ribbons.filter((ribbon) => aspectOf(ribbon) > 8);
-  requireReadableAmount(long.filter((ribbon, i) => coveredShare(ribbon, long.slice(0, i)) === 0));
   return ribbons;
 }
 
@@ -75,7 +72,10 @@ function darkLines(plane: Plane, mask: Plane, scale: number): Candidate[] {
   });
 }
 
-/** Text is busy along its middle, and plain and lighter along its edges: near 1. Leaves and gravel are busy all over. */
+/**
+ * Text is busy along its middle, and plain and lighter along its edges: near 1. Leaves and gravel are busy
+ * all over.
+ */
 function calmAround(ribbon: Ribbon, { values, width, height }: Plane): number {
   const steps = Math.round(clamp(10 * aspectOf(ribbon), 20, 150));
   const rungs = Array.from({ length: steps }, (_, i) => rungAt(ribbon, (i + 0.5) / steps));

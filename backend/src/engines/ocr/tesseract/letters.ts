@@ -25,7 +25,8 @@ export function findLetters(mask: Plane): Letter[] {
   const votes = new Map(letters.map((letter) => [letter, voteOf(letter)]));
   const votesAround = (letter: Letter): Vote[] =>
     [letter, ...letter.neighbours].flatMap((near) => votes.get(near) ?? []);
-  const overall = { angle: meanAxis(letters.flatMap((letter) => votes.get(letter) ?? [])), weight: 2 };
+  // The page's own direction settles a short word, or digits that line up downwards too.
+  const overall = { angle: meanAxis(letters.flatMap((letter) => votes.get(letter) ?? [])), weight: 2.5 };
   for (const letter of letters) letter.angle = meanAxis([overall, ...votesAround(letter)]);
   return letters;
 }
@@ -67,7 +68,10 @@ function introduceNeighbours(letters: Letter[], width: number): void {
   }
 }
 
-/** Letters stand closer than lines do, so one that lies between its two nearest neighbours shows the way its word runs. */
+/**
+ * Letters stand closer than lines do, so one that lies between its two nearest neighbours shows the way its
+ * word runs.
+ */
 function voteOf({ centre, neighbours, size }: Letter): Vote | undefined {
   const nearestOf = (letters: Letter[]): Letter | undefined =>
     minBy(letters, (other) => distance(centre, other.centre));

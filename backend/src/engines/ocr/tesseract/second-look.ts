@@ -2,9 +2,10 @@ import { minBy } from '../numbers';
 import { widened, type Plane } from '../plane';
 import { CONFIDENCE, type Reading } from '../reader';
 import type { ReadStrip } from './recogniser';
+import { unslanted } from './tidy';
 
-/** Narrow and tightly set print often reads better once it is widened. */
-const WIDTH_FOR_WORDS = 1.4;
+/** Condensed print often reads better once it is widened, and blurred print once it is narrowed. */
+const WIDTHS_FOR_WORDS = { wide: 1.4, narrow: 0.7 };
 const NARROWED = 0.88;
 const WIDTHS_FOR_FIGURES = [1.15, NARROWED];
 const LONGEST_PRICE = 12;
@@ -16,9 +17,13 @@ export async function readCarefully(strip: Plane, read: ReadStrip): Promise<Read
   if (price) return price;
   if (first.text.length <= LONGEST_PRICE && /\d/.test(first.text)) return confirmFigures(first, strip, read);
 
-  const isHopeless = first.confidence < CONFIDENCE.legible && !/\S{4}/.test(first.text);
+  const isHopeless =
+    first.confidence < CONFIDENCE.legible && (!/\S{4}/.test(first.text) || strip.width > 20 * strip.height);
   if (first.confidence > CONFIDENCE.sure || isHopeless) return first;
-  return surest([first, await read(widened(strip, WIDTH_FOR_WORDS))]);
+  const upright = first.text.includes('7') ? strip : unslanted(strip);
+  const better = surest([first, await read(widened(upright, WIDTHS_FOR_WORDS.wide))]);
+  if (better.confidence > CONFIDENCE.doubtful) return better;
+  return surest([better, await read(widened(upright, WIDTHS_FOR_WORDS.narrow))]);
 }
 
 function surest(readings: Reading[]): Reading {
@@ -29,9 +34,12 @@ function surest(readings: Reading[]): Reading {
 async function asDollarPrice(first: Reading, strip: Plane, read: ReadStrip): Promise<Reading | undefined> {
   const isSuspect = /^[$sS]\S{2,6}$/.test(first.text) && /\p{L}/u.test(first.text);
   if (!isSuspect || (first.confidence > CONFIDENCE.sure && !/[$\d]/.test(first.text))) return undefined;
-  const { text } = await read(widened(strip, NARROWED), '$0123456789.,');
-  const fits = /^\$\d[\d.,]*\d$/.test(text) && Math.abs(text.length - first.text.length) <= 1;
-  return fits ? { text, confidence: CONFIDENCE.doubtful } : undefined;
+  for (const width of [NARROWED, WIDTHS_FOR_WORDS.narrow]) {
+    const { text } = await read(widened(strip, width), '$0123456789.,');
+    if (/^\$\d[\d.,]*\d$/.test(text) && Math.abs(text.length - first.text.length) <= 1)
+      return { text, confidence: CONFIDENCE.doubtful };
+  }
+  return undefined;
 }
 
 /** Tesseract is as sure of a wrong digit as of a right one, so a figure must come out the same twice. */

@@ -27,8 +27,7 @@ export interface Strip {
 export function cutStrip(picture: Picture, found: Ribbon, taken: Ribbon[]): Strip {
   const beyond = LOOK_BEYOND / HEIGHT / aspectOf(found);
   const ribbon = partOf(found, -beyond, 1 + beyond);
-  const crop = brightnessOf(cropRibbon(picture, ribbon, HEIGHT));
-  const { plane, paper, contrast } = evenOut(isLightOnDark(crop) ? inverted(crop) : crop);
+  const { plane, paper, contrast } = evenOut(darkOnLight(cropRibbon(picture, ribbon, HEIGHT)));
 
   const inset = Math.min(LOOK_BEYOND + END_MARGIN, (plane.width >> 1) - 4);
   const [from, to] = ([-1, 1] as const).map((step) => {
@@ -72,6 +71,20 @@ function findEnd(plane: Plane, start: number, step: 1 | -1, isBarred: (x: number
     lastInk = reach;
   }
   return start + step * Math.min(reach, lastInk + END_MARGIN);
+}
+
+function darkOnLight(crop: Picture): Plane {
+  const grey = brightnessOf(crop);
+  if (isLightOnDark(grey)) return inverted(grey);
+  // A word picked out in yellow is nearly as bright as white paper, so there colour counts as darkness.
+  const { pixels, width } = crop;
+  const values = grey.values.map((shade, i) =>
+    Math.max(0, 2 * Math.min(pixels[3 * i], pixels[3 * i + 1], pixels[3 * i + 2]) - shade),
+  );
+  const marginOf = (shades: Uint8Array): number =>
+    median(shades.subarray(3 * width + LOOK_BEYOND, 4 * width - LOOK_BEYOND));
+  const isWhitePaper = marginOf(values) > 0.85 * marginOf(grey.values);
+  return isWhitePaper ? { ...grey, values } : grey;
 }
 
 /** Judged column by column, for shadows, and against the margins' commonest shade, for the rules that cross them. */

@@ -6,14 +6,19 @@ const WHITE = 255;
 const BORDER = 8;
 const SLANTS = [-0.6, -0.45, -0.3, -0.15, 0, 0.15, 0.3, 0.45, 0.6, 0.8];
 
-/** The columns `from` to `to` of a strip, with upright letters and nothing else in them. */
+/** The columns `from` to `to` of a strip, with nothing in them but its own letters. */
 export function tidy(strip: Plane, from: number, to: number): Plane {
   eraseRules(strip);
   eraseIntruders(strip);
+  return sheared(strip, from, to, 0);
+}
+
+/** Stands up letters that lean, as on a sign seen from one side. Not for figures: it would stand a 7 up into a 1. */
+export function unslanted(strip: Plane): Plane {
   const sharpness = (slant: number): number =>
-    uprightness(sheared(strip, from, Math.min(to, from + 300), slant));
+    uprightness(sheared(strip, 0, Math.min(strip.width, 300), slant));
   const slant = minBy(SLANTS, (each) => -sharpness(each) * (each === 0 ? 1.03 : 1)) ?? 0;
-  return sheared(strip, from, to, slant);
+  return sheared(strip, 0, strip.width, slant);
 }
 
 /** Underlines and a table's rules: no letter has a level stroke this long. */
@@ -33,7 +38,9 @@ function eraseIntruders({ values, width, height }: Plane): void {
   const mask = values.map((shade) => Number(shade < 190));
   for (const { runs, area } of findBlobs({ values: mask, width, height }, 1)) {
     const [top, bottom] = [runs[0].y, runs[runs.length - 1].y + 1];
-    const isNeighbour = (top === 0 && bottom < 0.3 * height) || (bottom === height && top > 0.75 * height);
+    const mayBeComma = top < 0.88 * height && area < 2 * height;
+    const isNeighbour =
+      (top === 0 && bottom < 0.3 * height) || (bottom === height && top > 0.75 * height && !mayBeComma);
     const isRule = bottom - top === height && area < 7 * height;
     if (!isNeighbour && !isRule) continue;
     for (const { y, from, to } of runs)
