@@ -1,6 +1,5 @@
-import { CONTROL } from './control-ids';
-import { Decoding, type Graphs } from './decoding';
-import { roomFor, type SearchResult, type Written } from './search';
+import type { Network } from './network';
+import { highest, roomFor, type SearchResult, type Written } from './search';
 
 const BEAM_WIDTH = 5;
 
@@ -11,26 +10,26 @@ interface Hypothesis extends Written {
 }
 
 export async function beamSearch(
-  graphs: Graphs,
+  network: Network,
   sources: number[][],
   cancelled: () => boolean,
 ): Promise<SearchResult> {
   const results: SearchResult = [];
-  for (const source of sources) if (!cancelled()) results.push(await searchOne(graphs, source, cancelled));
+  for (const source of sources) if (!cancelled()) results.push(await searchOne(network, source, cancelled));
   return results;
 }
 
 /** The beam narrows as its hypotheses finish, so the likeliest is always followed to its end. */
-async function searchOne(graphs: Graphs, source: number[], cancelled: () => boolean): Promise<Written[]> {
-  const decoding = await Decoding.begin(graphs, [source]);
+async function searchOne(network: Network, source: number[], cancelled: () => boolean): Promise<Written[]> {
+  const decoding = await network.begin([source]);
   const finished: Hypothesis[] = [];
   let live: Hypothesis[] = [{ ids: [], finished: false, logProbability: 0, row: 0 }];
 
   while (live.length && live[0].ids.length < roomFor(source) && !cancelled()) {
     const width = BEAM_WIDTH - finished.length;
-    const logits = await decoding.logits(live.map(({ ids }) => ids.at(-1) ?? CONTROL.start));
+    const logits = await decoding.logits(live.map(({ ids }) => ids.at(-1) ?? network.start));
     const grown = live
-      .flatMap((hypothesis, row) => continuations({ ...hypothesis, row }, logits[row], width))
+      .flatMap((hypothesis, row) => continuations({ ...hypothesis, row }, logits[row], width, network.end))
       .sort((a, b) => b.logProbability - a.logProbability)
       .slice(0, width);
     finished.push(...grown.filter((hypothesis) => hypothesis.finished));
@@ -46,27 +45,16 @@ function continuations(
   { ids, logProbability, row }: Hypothesis,
   logits: Float32Array,
   count: number,
+  end: number,
 ): Hypothesis[] {
   const likeliest = highest(logits, count);
   const total = logSumExp(logits, logits[likeliest[0]]);
   return likeliest.map((id) => ({
-    ids: id === CONTROL.end ? ids : [...ids, id],
-    finished: id === CONTROL.end,
+    ids: id === end ? ids : [...ids, id],
+    finished: id === end,
     logProbability: logProbability + logits[id] - total,
     row,
   }));
-}
-
-/** The indices of the `count` highest values, highest first. */
-function highest(values: Float32Array, count: number): number[] {
-  let top: number[] = [];
-  let bar = -Infinity;
-  for (let index = 0; index < values.length; index++) {
-    if (values[index] <= bar) continue;
-    top = [...top, index].sort((a, b) => values[b] - values[a]).slice(0, count);
-    if (top.length === count) bar = values[top[count - 1]];
-  }
-  return top;
 }
 
 function logSumExp(values: Float32Array, largest: number): number {

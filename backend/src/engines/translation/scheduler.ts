@@ -1,7 +1,7 @@
 import { Refusal } from '../../refusal';
 import type { Turn, WorkerPool } from '../workers/worker-pool';
 import { BatchQueue, type Queued } from './batch-queue';
-import type { Search, SearchJob, SearchResult, Written } from './search';
+import type { SearchJob, SearchResult, Written } from './search';
 
 interface Task extends Queued {
   resolve(translations: Written[]): void;

@@ -1,12 +1,4 @@
-import { serveJobs } from '../workers/serve-jobs';
-import { beamSearch } from './beam-search';
-import { loadGraphs } from './decoding';
-import { greedySearch } from './greedy-search';
-import type { SearchJob, SearchResult } from './search';
+import { loadModelNetwork } from './model-network';
+import { serveSearches } from './serve-searches';
 
-const SEARCHES = { greedy: greedySearch, beam: beamSearch };
-
-await serveJobs<string, SearchJob, SearchResult>(async (folder) => {
-  const graphs = await loadGraphs(folder);
-  return ({ search, sources }, cancelled) => SEARCHES[search](graphs, sources, cancelled);
-});
+await serveSearches(loadModelNetwork);

@@ -3,12 +3,11 @@ import { join } from 'node:path';
 import { Tokenizer } from '@huggingface/tokenizers';
 import { CONTROL, MAX_PIECES } from './control-ids';
 import type { Sentence } from './engine';
+import type { Pieces } from './pooled-engine';
+import { fitsSearch } from './search';
 
-/** Leaves room for a translation half as long again. */
-const MAX_SENTENCE_PIECES = 80;
-
-/** Turns sentences into the model's piece ids, and ids into text. */
-export class Vocabulary {
+/** The pieces of Lorito's own model, with its tags and hints. */
+export class Vocabulary implements Pieces {
   private constructor(private readonly tokenizer: Tokenizer) {}
 
   static async load(folder: string): Promise<Vocabulary> {
@@ -18,7 +17,7 @@ export class Vocabulary {
   }
 
   fits(text: string): boolean {
-    return text.length < MAX_SENTENCE_PIECES || this.pieces(text).length <= MAX_SENTENCE_PIECES;
+    return fitsSearch(text, (whole) => this.pieces(whole));
   }
 
   sourceIds(sentence: Sentence): number[] {

@@ -1,22 +1,29 @@
 import { join } from 'node:path';
 import { InferenceSession, Tensor } from 'onnxruntime-node';
+import { CONTROL } from './control-ids';
+import { SESSION_OPTIONS, type Decoding, type Network } from './network';
+import { keepRows, rowOf } from './tensor-rows';
 
-export interface Graphs {
+interface Graphs {
   encoder: InferenceSession;
   decoder: InferenceSession;
 }
 
-export async function loadGraphs(folder: string): Promise<Graphs> {
-  // Shapes change at every run, so remembered memory plans would only pile up.
-  const options = { intraOpNumThreads: 1, enableMemPattern: false };
+/** Lorito's own model, whose graphs training/steps.py defines. */
+export async function loadModelNetwork(folder: string): Promise<Network> {
   const [encoder, decoder] = await Promise.all(
-    ['encoder.onnx', 'decoder.onnx'].map((file) => InferenceSession.create(join(folder, file), options)),
+    ['encoder.onnx', 'decoder.onnx'].map((file) =>
+      InferenceSession.create(join(folder, file), SESSION_OPTIONS),
+    ),
   );
-  return { encoder, decoder };
+  return {
+    start: CONTROL.start,
+    end: CONTROL.end,
+    begin: (sources) => ModelDecoding.begin({ encoder, decoder }, sources),
+  };
 }
 
-/** Rows of translations that are being written together, a piece at a time. */
-export class Decoding {
+class ModelDecoding implements Decoding {
   private position = 0;
 
   private constructor(
@@ -44,23 +51,20 @@ export class Decoding {
       state[`memory_${part}`] = stackPadded(memories, index);
       state[`past_${part}`] = new Tensor('float32', [], [sources.length, heads, 0, width]);
     });
-    return new Decoding(decoder, parts, state);
+    return new ModelDecoding(decoder, parts, state);
   }
 
-  /** Appends one piece to each row, and gives each row's likeliest next piece. */
   async best(ids: number[]): Promise<number[]> {
     return Array.from((await this.step(ids, 'best')).data as BigInt64Array, Number);
   }
 
-  /** Appends one piece to each row, and gives each row's score for every next piece. */
   async logits(ids: number[]): Promise<Float32Array[]> {
     const logits = await this.step(ids, 'logits');
     return ids.map((_, row) => rowOf(logits, row));
   }
 
-  /** Drops, repeats or reorders rows. */
   keep(rows: number[]): void {
-    for (const [name, tensor] of Object.entries(this.state)) this.state[name] = takeRows(tensor, rows);
+    keepRows(this.state, rows);
   }
 
   private async step(ids: number[], wanted: 'best' | 'logits'): Promise<Tensor> {
@@ -73,18 +77,6 @@ export class Decoding {
     for (const part of this.parts) this.state[`past_${part}`] = outputs[`present_${part}`];
     return outputs[wanted];
   }
-}
-
-function rowOf(tensor: Tensor, row: number): Float32Array {
-  const size = tensor.size / tensor.dims[0];
-  return (tensor.data as Float32Array).subarray(row * size, (row + 1) * size);
-}
-
-function takeRows(tensor: Tensor, rows: number[]): Tensor {
-  const size = tensor.size / tensor.dims[0];
-  const data = new (tensor.type === 'int32' ? Int32Array : Float32Array)(rows.length * size);
-  rows.forEach((row, index) => data.set(rowOf(tensor, row), index * size));
-  return new Tensor(tensor.type, data, [rows.length, ...tensor.dims.slice(1)]);
 }
 
 /** Joins one part of each sentence's [part, head, piece, width] into [sentence, head, piece, width]. */

@@ -1,0 +1,81 @@
+import type { Log } from '../../log';
+import { backendPath } from '../../paths';
+import { WorkerPool } from '../workers/worker-pool';
+import type { Candidate, Sentence, TranslationEngine } from './engine';
+import { Scheduler } from './scheduler';
+import type { Search, SearchJob, SearchResult } from './search';
+
+/** Turns sentences into a model's piece ids, and the ids that it writes into text. */
+export interface Pieces {
+  fits(text: string): boolean;
+  sourceIds(sentence: Sentence): number[];
+  text(ids: number[], source: Sentence): string;
+}
+
+export interface Model {
+  name: string;
+  /** The file in dist/ that serves its searches. */
+  worker: string;
+  loadPieces(folder: string): Promise<Pieces>;
+}
+
+export interface EngineOptions {
+  /** Holds the model's files. */
+  folder: string;
+  workers: number;
+  /** New requests are refused while this many sentences wait. */
+  maxWaiting: number;
+  log: Log;
+}
+
+const BATCH_TIMEOUT_MS = 30_000;
+
+/** Runs a model on worker threads. Resolves once `trial` has, and leaves nothing running if that rejects. */
+export async function startPooledEngine(
+  { name, worker, loadPieces }: Model,
+  { folder, workers, maxWaiting, log }: EngineOptions,
+  trial: (engine: TranslationEngine) => Promise<void>,
+): Promise<TranslationEngine> {
+  const pool = await WorkerPool.start<SearchJob, SearchResult>({
+    name: 'translation',
+    file: backendPath('dist', worker),
+    setup: folder,
+    size: workers,
+    jobTimeoutMs: BATCH_TIMEOUT_MS,
+    log,
+  });
+  try {
+    const engine = createEngine(name, pool, new Scheduler(pool, maxWaiting), await loadPieces(folder));
+    await trial(engine);
+    return engine;
+  } catch (error) {
+    await pool.close();
+    throw error;
+  }
+}
+
+function createEngine(
+  name: string,
+  pool: WorkerPool<SearchJob, SearchResult>,
+  scheduler: Scheduler,
+  pieces: Pieces,
+): TranslationEngine {
+  async function run(search: Search, sentences: Sentence[], signal?: AbortSignal): Promise<Candidate[][]> {
+    const results = await scheduler.run(
+      { search, sources: sentences.map((sentence) => pieces.sourceIds(sentence)) },
+      signal,
+    );
+    return results.map((written, index) =>
+      written.map(({ ids, finished }) => ({ text: pieces.text(ids, sentences[index]), finished })),
+    );
+  }
+
+  return {
+    health: () => ({ name, ready: pool.ready }),
+    waiting: () => scheduler.waiting,
+    fits: (text) => pieces.fits(text),
+    translate: async (sentences, signal) => (await run('greedy', sentences, signal)).flat(),
+    alternatives: (sentences, signal) => run('beam', sentences, signal),
+    close: () => pool.close(),
+  };
+}
