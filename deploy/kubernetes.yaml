@@ -62,7 +62,7 @@ spec:
             - { name: downloads, mountPath: /downloads }
       volumes:
         - name: downloads
-          emptyDir: { sizeLimit: 200Mi }
+          emptyDir: { sizeLimit: 400Mi }
 ---
 apiVersion: v1
 kind: Service

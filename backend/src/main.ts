@@ -2,7 +2,10 @@ import { helpText, readCommand } from './config/command';
 import { readSettings, type Settings } from './config/settings';
 import { SetupProblem } from './config/setup-problem';
 import { VERSION } from './config/version';
+import { modelSource } from './engines/model-source';
 import { startModelEngine } from './engines/translation/model-engine';
+import { pinnedOpusFiles } from './engines/translation/opus/model-files';
+import { upgradeToOpus } from './engines/translation/take-over';
 import { requireFreeAddress } from './http/address';
 import type { Log } from './log';
 import { createPhotoTranslator } from './ocr/photo-translator';
@@ -11,6 +14,7 @@ import { Readers } from './ocr/readers';
 import { backendPath } from './paths';
 import { loadDictionary } from './translation/dictionary';
 import { loadGlossary } from './translation/glossary';
+import { createReferee } from './translation/referee';
 import { createTextTranslator } from './translation/text-translator';
 
 // ONNX Runtime would report its use to Microsoft. It reads the real environment, which only this thread can set.
@@ -24,21 +28,20 @@ function stopSignal(): Promise<unknown> {
 }
 
 async function serve(settings: Settings): Promise<void> {
+  const opusSource = modelSource(settings, 'opusModels', pinnedOpusFiles);
+  const capacity = { workers: settings.workers, maxWaiting: settings.maxWaitingSentences, log };
   log.info('Loading the models…');
   const starting = Promise.all([
-    startModelEngine({
-      folder: backendPath('models'),
-      workers: settings.workers,
-      maxWaiting: settings.maxWaitingSentences,
-      log,
-    }),
+    startModelEngine({ folder: backendPath('models'), ...capacity }),
     Readers.start({ ...readerSettings(settings), log }),
     // Imported here, so that its libraries load while the models do.
     import('./http/server'),
   ]);
   const dictionary = loadDictionary(backendPath('data', 'dictionary'));
   const glossary = loadGlossary(backendPath('data', 'glossary'));
-  const [engine, readers, { startServer }] = await starting;
+  const [builtIn, readers, { startServer }] = await starting;
+  const referee = createReferee(dictionary, glossary);
+  const engine = upgradeToOpus(builtIn, { ...opusSource, ...capacity, referee });
   const texts = createTextTranslator({ engine, dictionary, glossary, cache: settings.cache });
   const photos = createPhotoTranslator({ readers, texts, dictionary, queueLimit: settings.maxWaitingPhotos });
   const webFolder = backendPath('..', 'app', 'dist');

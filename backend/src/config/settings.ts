@@ -48,17 +48,23 @@ export const SETTINGS = {
     fallback: 'on',
     help: 'Whether recent sentences are kept in memory, so that editing a long text is quick.',
   },
+  opusModels: {
+    variable: 'LORITO_OPUS_MODELS',
+    value: text,
+    fallback: '',
+    help: 'A folder that already holds OPUS-MT, the better translator, which is then not downloaded.',
+  },
   ocrModels: {
     variable: 'LORITO_OCR_MODELS',
     value: text,
     fallback: '',
-    help: 'A folder that already holds PP-OCRv6, the better photo reader. Nothing is downloaded when it is set.',
+    help: 'A folder that already holds PP-OCRv6, the better photo reader, which is then not downloaded.',
   },
   download: {
     variable: 'LORITO_DOWNLOAD',
     value: onOrOff,
     fallback: 'on',
-    help: 'Whether to get PP-OCRv6 from the hub. When off, the built-in Tesseract reads photos.',
+    help: 'Whether to use OPUS-MT and PP-OCRv6 from the hub. When off, the built-in engines do the work.',
   },
   hub: {
     variable: 'LORITO_HUB',

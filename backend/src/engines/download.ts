@@ -1,5 +1,6 @@
 import { createHash, randomUUID } from 'node:crypto';
-import { mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { createReadStream } from 'node:fs';
+import { mkdir, rename, rm, writeFile } from 'node:fs/promises';
 import { dirname } from 'node:path';
 
 export interface PinnedFile {
@@ -18,14 +19,17 @@ export interface DownloadOptions {
   stallMs?: number;
 }
 
-function matchesPin(content: Buffer, { sha256 }: PinnedFile): boolean {
-  return createHash('sha256').update(content).digest('hex') === sha256;
+/** Hashed a chunk at a time, here and as it arrives, so that a large file never keeps a request waiting. */
+async function isOnDisk({ path, sha256 }: PinnedFile): Promise<boolean> {
+  const hash = createHash('sha256');
+  for await (const chunk of createReadStream(path)) hash.update(chunk);
+  return hash.digest('hex') === sha256;
 }
 
 /** Those that are absent, or are not what they should be. */
 export async function missingFiles(files: PinnedFile[]): Promise<PinnedFile[]> {
-  const contents = await Promise.all(files.map(({ path }) => readFile(path).catch(() => undefined)));
-  return files.filter((file, i) => !contents[i] || !matchesPin(contents[i], file));
+  const present = await Promise.all(files.map((file) => isOnDisk(file).catch(() => false)));
+  return files.filter((_, index) => !present[index]);
 }
 
 async function fetchPinned(
@@ -39,16 +43,18 @@ async function fetchPinned(
     const reply = await fetch(file.url, { signal: AbortSignal.any([signal, stall.signal]) });
     if (!reply.ok || !reply.body) throw new Error(`${file.url} answered ${reply.status}`);
     const content = Buffer.alloc(file.bytes);
+    const hash = createHash('sha256');
     let filled = 0;
     const write = (chunk: Uint8Array): void => {
       if (filled + chunk.length > file.bytes) throw new Error(`${file.url} is larger than expected`);
       content.set(chunk, filled);
+      hash.update(chunk);
       filled += chunk.length;
       timer.refresh();
       onBytes(chunk.length);
     };
     await reply.body.pipeTo(new WritableStream({ write }));
-    if (!matchesPin(content, file)) throw new Error(`${file.url} has the wrong checksum`);
+    if (hash.digest('hex') !== file.sha256) throw new Error(`${file.url} has the wrong checksum`);
     return content;
   } finally {
     clearTimeout(timer);

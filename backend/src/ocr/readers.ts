@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { download, missingFiles, type PinnedFile } from '../engines/download';
+import { progressReporter, warnOfFallback, type ModelSource } from '../engines/model-source';
 import type { Picture, ReaderSetup } from '../engines/ocr/reader';
 import { MOST_CHARACTERS, MOST_LINES } from '../engines/ocr/text-limit';
 import { WorkerPool } from '../engines/workers/worker-pool';
@@ -9,15 +10,14 @@ import { Refusal } from '../refusal';
 import { decodePhoto } from './decode';
 import type { Page, PhotoResult } from './serve-photos';
 
-export interface ReadersOptions extends ReaderSetup {
-  /** What to fetch into `modelFolder` where it is missing. Undefined leaves the built-in reader in charge. */
-  modelFiles: PinnedFile[] | undefined;
+export interface ReadersOptions extends ReaderSetup, ModelSource {
   workers: number;
   log: Log;
 }
 
 const TESSERACT = { name: 'Tesseract', worker: 'tesseract.worker.js' };
 const PADDLE = { name: 'PP-OCRv6', worker: 'paddle.worker.js' };
+const FALLBACK = `the built-in ${TESSERACT.name} reads photos`;
 const SAMPLE = { file: backendPath('data', 'reader-sample.png'), text: 'Farmacia abierta 24 horas' };
 const STUCK_AFTER_MS = 60_000;
 
@@ -77,7 +77,7 @@ export class Readers {
       try {
         return new Readers(await startReader(PADDLE, options), options);
       } catch (error) {
-        warnOfFallback(options.log, error);
+        warnOfFallback(PADDLE.name, FALLBACK, error, options.log);
       }
     }
     const readers = new Readers(await startReader(TESSERACT, options), options);
@@ -112,29 +112,14 @@ export class Readers {
   private async fetchAndHandOver(files: PinnedFile[]): Promise<void> {
     const { log } = this.options;
     try {
-      await download(files, { signal: this.closing.signal, onProgress: progressReporter(log) });
+      await download(files, { signal: this.closing.signal, onProgress: progressReporter(PADDLE.name, log) });
       const builtIn = this.current;
       this.current = await startReader(PADDLE, this.options);
       log.info(`${PADDLE.name} now reads photos.`);
       await Promise.allSettled(this.reads.keys());
       await builtIn.pool.close();
     } catch (error) {
-      if (!this.closing.signal.aborted) warnOfFallback(log, error);
+      if (!this.closing.signal.aborted) warnOfFallback(PADDLE.name, FALLBACK, error, log);
     }
   }
-}
-
-function progressReporter(log: Log): (share: number) => void {
-  let reported = -1;
-  return (share) => {
-    const percent = 25 * Math.floor(share * 4);
-    if (percent > reported) log.info(`Downloading ${PADDLE.name}: ${percent}%`);
-    reported = percent;
-  };
-}
-
-function warnOfFallback(log: Log, error: unknown): void {
-  const { message, cause } = error as Error;
-  const reason = cause instanceof Error ? `${message}: ${cause.message}` : message;
-  log.warn(`${PADDLE.name} is not available (${reason}), so the built-in ${TESSERACT.name} reads photos.`);
 }

@@ -32,6 +32,11 @@ export function formalityMatters(english: string, spanish: string): boolean {
   const [source, translation] = [fold(english).replace(/[.!]$/, ''), fold(spanish)];
   if (ASKS_MANY.test(translation)) return false;
   if (YOU.test(source.replace(IMPERSONAL, ''))) return true;
-  if (IMPERSONAL_ORDER.test(translation)) return false;
-  return [...source.matchAll(OPENING_VERB)].some(([, lead, verb]) => lead || ENGLISH_COMMANDS.has(verb));
+  return !IMPERSONAL_ORDER.test(translation) && givesOrder(english);
+}
+
+export function givesOrder(english: string): boolean {
+  return [...fold(english).matchAll(OPENING_VERB)].some(
+    ([, lead, verb]) => lead || ENGLISH_COMMANDS.has(verb),
+  );
 }

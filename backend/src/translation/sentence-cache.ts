@@ -12,13 +12,14 @@ export function createSentenceCache(): SentenceCache {
   return new LRUCache({ max: MAX_SENTENCES, ttl: CACHE_LIFETIME_MS, ttlAutopurge: true });
 }
 
-/** Translates each distinct sentence once, and none that the cache holds. */
+/** Translates each distinct sentence once, and none that the cache holds from the same model. */
 export async function translateOnce(
   sentences: Sentence[],
+  model: string,
   cache: SentenceCache | undefined,
   translate: (sentences: Sentence[]) => Promise<Attempt[]>,
 ): Promise<Attempt[]> {
-  const keys = sentences.map((sentence) => JSON.stringify(sentence));
+  const keys = sentences.map((sentence) => JSON.stringify([model, sentence]));
   const known = new Map<string, Attempt>();
   const wanted = new Map<string, Sentence>();
   keys.forEach((key, index) => {

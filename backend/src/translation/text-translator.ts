@@ -33,6 +33,7 @@ export function createTextTranslator({ cache, ...resources }: TextTranslatorOpti
       const pending = drafts.flatMap(({ parts }) => parts.filter(isPending));
       const attempts = await translateOnce(
         pending.map(({ sentence }) => sentence),
+        resources.engine.health().name,
         recent,
         (sentences) => translateAndRepair(resources.engine, sentences, signal),
       );

@@ -38,7 +38,7 @@ export function modelPath(folder: string, part: keyof typeof FILES): string {
 
 export function pinnedModelFiles(hub: string, folder: string): PinnedFile[] {
   return Object.entries(FILES).map(([part, { repository, revision, name, bytes, sha256 }]) => ({
-    url: `${hub.replace(/\/$/, '')}/PaddlePaddle/${repository}/resolve/${revision}/${name}`,
+    url: `${hub}/PaddlePaddle/${repository}/resolve/${revision}/${name}`,
     path: modelPath(folder, part as keyof typeof FILES),
     bytes,
     sha256,
