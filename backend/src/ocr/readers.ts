@@ -61,7 +61,8 @@ async function startReader(
 
 /** Keeps the best reader at hand running: Tesseract at once, and PP-OCR from the moment that it works. */
 export class Readers {
-  private readonly reads = new Map<Promise<Page>, AbortController>();
+  /** Kept so that the built-in reader can finish its photos before it gives way. */
+  private readonly reads = new Set<Promise<Page>>();
   private readonly closing = new AbortController();
   private upgrade?: Promise<void>;
 
@@ -94,18 +95,14 @@ export class Readers {
   }
 
   read(file: Buffer, signal?: AbortSignal): Promise<Page> {
-    const stop = new AbortController();
-    const either = signal ? AbortSignal.any([signal, stop.signal]) : stop.signal;
-    const read = readWith(this.current, file, either).finally(() => this.reads.delete(read));
-    this.reads.set(read, stop);
+    const read = readWith(this.current, file, signal).finally(() => this.reads.delete(read));
+    this.reads.add(read);
     return read;
   }
 
   async close(): Promise<void> {
     this.closing.abort();
-    for (const stop of this.reads.values()) stop.abort(new Refusal('busy', 'The backend is stopping.'));
-    // Ending a thread while ONNX Runtime is at work in it would abort the whole process.
-    await Promise.allSettled([this.upgrade, ...this.reads.keys()]);
+    await this.upgrade;
     await this.current.pool.close();
   }
 
@@ -116,7 +113,7 @@ export class Readers {
       const builtIn = this.current;
       this.current = await startReader(PADDLE, this.options);
       log.info(`${PADDLE.name} now reads photos.`);
-      await Promise.allSettled(this.reads.keys());
+      await Promise.allSettled(this.reads);
       await builtIn.pool.close();
     } catch (error) {
       if (!this.closing.signal.aborted) warnOfFallback(PADDLE.name, FALLBACK, error, log);

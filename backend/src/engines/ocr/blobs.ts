@@ -1,4 +1,5 @@
 import type { Point } from '@lorito/contract';
+import { append } from '../../lists';
 import type { Rect } from './geometry';
 import type { Plane } from './plane';
 
@@ -48,9 +49,7 @@ export function findBlobs({ values, width, height }: Plane, minArea: number): Bl
   const patches = new Map<number, Run[]>();
   runs.forEach((run, i) => {
     const root = rootOf(i);
-    if (areas[root] < minArea) return;
-    if (!patches.has(root)) patches.set(root, []);
-    patches.get(root)?.push(run);
+    if (areas[root] >= minArea) append(patches, root, run);
   });
   return [...patches.values()].map(blobOf);
 }

@@ -1,5 +1,5 @@
 import { fold, type Language } from '@lorito/contract';
-import { capitalise, startsUpper } from '../../translation/words';
+import { capitaliseLike } from '../../translation/words';
 
 /** The proper spellings of a word that may have lost its accents, in lower case. None for an unknown word. */
 export type Spellings = (word: string) => string[];
@@ -66,5 +66,5 @@ function mendWord(word: string, language: Language, spellings: Spellings): strin
 
 function inCaseOf(read: string, spelling: string): string {
   if (read.replace(/\P{Lu}/gu, '').length > read.length / 2) return spelling.toUpperCase();
-  return startsUpper(read) ? capitalise(spelling) : spelling;
+  return capitaliseLike(read, spelling);
 }

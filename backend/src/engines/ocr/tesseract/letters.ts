@@ -1,3 +1,4 @@
+import { append } from '../../../lists';
 import { boundsAlong, findBlobs, type Blob } from '../blobs';
 import { direction, distance, heightOf, meanAxis, widthOf, type Vote } from '../geometry';
 import { minBy, ratio } from '../numbers';
@@ -64,7 +65,7 @@ function introduceNeighbours(letters: Letter[], width: number): void {
         }
       }
     }
-    cells.set(row * columns + column, [...(cells.get(row * columns + column) ?? []), letter]);
+    append(cells, row * columns + column, letter);
   }
 }
 
