@@ -35,7 +35,7 @@ export const aboutWording = defineWording({
     credits: [
       {
         label: 'Translation',
-        hint: 'Lorito’s own model, trained on Tatoeba, Europarl, ParaCrawl and other public texts, and on model-written sentences. It runs on ONNX Runtime (MIT).',
+        hint: 'Lorito’s own model, trained on Tatoeba, Europarl, ParaCrawl and other public texts, and on model-written sentences, and OPUS-MT by Helsinki-NLP (Apache 2.0). They run on ONNX Runtime (MIT).',
       },
       { label: 'Dictionary and phrases', hint: 'Written for Lorito by a language model.' },
       { label: 'Reading photos', hint: 'PP-OCR by PaddlePaddle, and Tesseract (both Apache 2.0).' },
@@ -83,7 +83,7 @@ export const aboutWording = defineWording({
     credits: [
       {
         label: 'Traducción',
-        hint: 'Modelo propio de Lorito, entrenado con Tatoeba, Europarl, ParaCrawl y otros textos públicos, y con frases escritas por un modelo. Funciona con ONNX Runtime (MIT).',
+        hint: 'Modelo propio de Lorito, entrenado con Tatoeba, Europarl, ParaCrawl y otros textos públicos, y con frases escritas por un modelo, y OPUS-MT, de Helsinki-NLP (Apache 2.0). Funcionan con ONNX Runtime (MIT).',
       },
       { label: 'Diccionario y frases', hint: 'Escritos para Lorito por un modelo de lenguaje.' },
       { label: 'Lectura de fotos', hint: 'PP-OCR, de PaddlePaddle, y Tesseract (ambos Apache 2.0).' },

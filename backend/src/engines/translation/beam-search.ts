@@ -58,6 +58,7 @@ function continuations(
 }
 
 function logSumExp(values: Float32Array, largest: number): number {
+  // Below this a piece is 160,000 times less likely than the best, and most are: skipping them saves their exp().
   const negligible = largest - 12;
   let sum = 0;
   for (let index = 0; index < values.length; index++) {

@@ -51,15 +51,7 @@ export class WorkerPool<Job, Result> {
     return this.idle.size;
   }
 
-  get waitingJobs(): number {
-    return this.waiters.size;
-  }
-
-  run(job: Job, signal?: AbortSignal): Promise<Result> {
-    return this.withWorker((turn) => turn(job, signal), signal);
-  }
-
-  /** For work that is best chosen at the moment when a worker comes free, such as a batch. */
+  /** Lends a worker, so that its job, such as a batch, can be chosen at the moment when it comes free. */
   async withWorker<T>(use: (turn: Turn<Job, Result>) => Promise<T>, signal?: AbortSignal): Promise<T> {
     const thread = await this.borrow(signal);
     try {
