@@ -30,7 +30,9 @@ function followsHints(
   translation: string,
   glossary: Glossary,
 ): boolean {
-  const ignored = hints.filter(({ meaning }) => !says(translation, meaning)).map(({ term }) => term);
+  const ignored = hints
+    .filter(({ meaning, optional }) => !optional && !says(translation, meaning))
+    .map(({ term }) => term);
   if (ignored.some((term) => term.length >= BINDING_SHARE * text.length)) return false;
   if (ignored.length === 0 || !region) return true;
   return !glossary

@@ -74,3 +74,16 @@ describe('the glossaries that ship', { timeout: 30_000 }, () => {
     expect(glossary.hints(sentence, { source })).toEqual([]);
   });
 });
+
+test.each([
+  ['es', 'Merluza al vapor con arroz y ensalada', 'Steamed hake with rice and salad'],
+  ['es', 'Arroz con leche sin canela', 'Rice pudding without cinnamon'],
+  ['es', 'almejas al ajillo', 'clams in garlic sauce'],
+  ['en', 'Grilled salmon with cheese, honey & figs', 'Salmón a la parrilla con queso, miel e higos'],
+  ['en', 'Breaded oysters', undefined],
+  ['en', 'Cook with olive oil', undefined],
+  ['es', 'Pollo con', undefined],
+  ['es', '¿Pollo o pescado?', undefined],
+])('the menu line in %s %j is composed as %j', (source, line, dish) => {
+  expect(glossary.dish(line, { source })).toBe(dish);
+});

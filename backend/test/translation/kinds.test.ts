@@ -110,9 +110,28 @@ test("a glossary's term goes to the model as a hint", async () => {
   expect(translated[0].hints).toEqual([{ term: 'carpeta', meaning: 'folder' }]);
 });
 
-test('a lone plural is hinted with its singular', async () => {
-  const { translated } = await translate('en', 'elbows', { elbows: 'codos' }, { dictionary });
-  expect(translated[0].hints).toEqual([{ term: 'elbows', meaning: 'codo' }]);
+test.each([
+  ['en', 'elbows', 'codos'],
+  ['en', 'Pencils', 'Lápices'],
+  ['es', 'cuchillos', 'knives'],
+  ['es', 'camarones', 'shrimp'],
+])('the lone plural in %s %j stays plural', async (source, text, plural) => {
+  expect(await translate(source, text, {}, { dictionary })).toMatchObject({ text: plural, seen: [] });
+});
+
+test('an uncommon word is hinted only where it has one meaning and is no name', async () => {
+  const { translated } = await translate(
+    'en',
+    'Mr. Carpenter left his pillows at the bank.',
+    {},
+    { dictionary },
+  );
+  expect(translated[0].hints).toEqual([{ term: 'pillows', meaning: 'almohada', optional: true }]);
+});
+
+test('a bound keeps its sign', async () => {
+  const script = { 'Only for guests \ue000.': 'Solo para huéspedes \ue000.' };
+  expect((await translate('en', 'Only for guests >18.', script)).text).toBe('Solo para huéspedes >18.');
 });
 
 test('a word gets its card, and a sentence none', async () => {

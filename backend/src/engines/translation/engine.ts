@@ -4,7 +4,12 @@ import type { EngineHealth, Formality, Language, SpanishRegion } from '@lorito/c
 export interface Hint {
   term: string;
   meaning: string;
+  /** Only a help with a rare word: a model that knows a synonym may use that. */
+  optional?: boolean;
 }
+
+/** As many as the model is trained to take. */
+export const MAX_HINTS = 3;
 
 export interface Sentence {
   /** One clean sentence that `fits`: Latin-1, € and placeholders only, and not all in capitals. */
@@ -12,7 +17,6 @@ export interface Sentence {
   target: Language;
   formality?: Formality;
   region?: SpanishRegion;
-  /** Up to three. */
   hints?: Hint[];
 }
 

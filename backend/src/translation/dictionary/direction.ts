@@ -1,7 +1,9 @@
 import type { DictionaryEntry, Language, SpanishRegion, WordRegion } from '@lorito/contract';
 
+import { englishPlural } from './english/inflect';
 import { entriesOf } from './entries';
 import { GRAMMARS } from './grammars';
+import { inflectSpanish } from './spanish/inflect';
 import { plainSpelling, withoutSurroundingPunctuation } from './spelling';
 import type { InBothLanguages, Meaning, Word } from './types';
 import { WordIndex } from './word-index';
@@ -42,10 +44,18 @@ export class Direction {
   answer(text: string, region: SpanishRegion): string | undefined {
     if (text.length > LONGEST_LOOK_UP) return undefined;
     const [reading] = this.index.readingsOf(plainSpelling(text));
-    if (!reading || reading.inflectedAs) return undefined;
+    if (!reading || (reading.inflectedAs && reading.inflectedAs !== 'noun')) return undefined;
     const [{ word, meaning }] = this.index.usesOf(reading);
     if (word.rank > 1) return undefined;
-    return (this.language === 'en' ? localWord(meaning.words.es, region) : meaning.words.en[0]).text;
+    const translation = this.wordFor(meaning, region);
+    if (!reading.inflectedAs) return translation;
+    return this.language === 'en' ? inflectSpanish(translation, 'noun')[0] : englishPlural(translation);
+  }
+
+  soleMeaning(word: string, region: SpanishRegion): string | undefined {
+    const uses = this.index.readingsOf(plainSpelling(word)).flatMap((reading) => this.index.usesOf(reading));
+    const [meaning, ...others] = new Set(uses.map((use) => use.meaning));
+    return meaning && others.length === 0 ? this.wordFor(meaning, region) : undefined;
   }
 
   knows(word: string): boolean {
@@ -54,6 +64,10 @@ export class Direction {
 
   spellings(word: string): string[] {
     return [...new Set(this.index.readingsOf(plainSpelling(word)).map(({ spelling }) => spelling))];
+  }
+
+  private wordFor({ words }: Meaning, region: SpanishRegion): string {
+    return (this.language === 'en' ? localWord(words.es, region) : words.en[0]).text;
   }
 
   private entriesFor(typed: string): DictionaryEntry[] {

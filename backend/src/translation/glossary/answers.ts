@@ -17,7 +17,7 @@ export interface Answer {
 }
 
 /** No entry is near this long, so longer text is not worth folding. */
-const MAX_LENGTH = 160;
+export const MAX_LENGTH = 160;
 const ACRONYM = /^[A-Z&]{2,4}$/;
 
 const QUESTION_WORDING: Record<Language, RegExp> = {

@@ -1,5 +1,5 @@
 import type { Language, SpanishRegion } from '@lorito/contract';
-import type { Hint } from '../../engines/translation/engine';
+import { type Hint, MAX_HINTS } from '../../engines/translation/engine';
 import type { Span } from '../words';
 import { forRegion, inflects, type Phrase } from './entries';
 import { formsOf } from './forms';
@@ -19,8 +19,6 @@ interface Match extends Span {
   phrase: Phrase;
 }
 
-/** As many as the model is trained to take. */
-const MAX_HINTS = 3;
 const WORD = /[\p{L}\p{M}\p{N}]+(?:['’][\p{L}\p{M}]+)*/gu;
 /** A term's words are parted by spaces and hyphens alone, so that none straddles two clauses. */
 const UNBROKEN = /^[\p{L}\p{M}\p{N}\s'’-]+$/u;

@@ -88,6 +88,8 @@ const RULES: Rule[] = [
       /(?<![\w$€£]|\d[.,:/-])(?:\+\d{1,3}[ .-]?)?(?:\(\d{1,4}\)[ .-]?)?\d{1,24}(?:[ .-]\d{2,10}){0,7}(?![,:/]?\d)/g,
     take: (match) => (isPhoneNumber(match) ? match : ''),
   },
+  // A bound, such as "<12". Without its sign it would say something else.
+  { range: LITERAL, clue: /[<>]/, pattern: /(?<![^\s(])[<>]=?\d{1,9}(?![.,]?\d)/g },
   // No word of either language is this long.
   { range: LITERAL, clue: /\S{36}/, pattern: /(?<!\p{L})\p{L}{36,}/gu },
 ];

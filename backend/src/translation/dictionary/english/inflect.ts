@@ -8,6 +8,7 @@ import {
   PAST_FORMS,
   PLURALS,
   STRESSED_ON_LAST,
+  UNCOUNTED,
 } from './irregulars';
 
 const ENDS_IN_CONSONANT_Y = /[^aeiou]y$/;
@@ -53,6 +54,10 @@ export function fixedEnglishLetters(word: string): number {
   const isIrregular =
     AUXILIARIES.has(word) || PAST_FORMS.has(word) || PLURALS.has(word) || COMPARATIVES.has(word);
   return isIrregular ? 1 : Math.max(1, word.length - 2);
+}
+
+export function englishPlural(noun: string): string {
+  return UNCOUNTED.has(noun) ? noun : (inflectEnglish(noun, 'noun')[0] ?? noun);
 }
 
 export function inflectEnglish(headword: string, partOfSpeech: PartOfSpeech): string[] {

@@ -57,3 +57,10 @@ export const COMPARED_ADVERBS = wordSet('soon fast hard late early near far well
 export const STRESSED_ON_LAST = wordSet(`
   admit begin commit compel control emit equip expel forbid forget kidnap occur omit patrol permit prefer
   program rebel refer regret submit transfer transmit unplug unwrap upset`);
+
+/** Nouns that English does not count, though Spanish counts theirs: "muebles" is "furniture". */
+export const UNCOUNTED = wordSet(`
+  advice asparagus baggage broccoli cattle clothing cutlery damage data equipment evidence fish food furniture
+  garbage garlic gossip hair homework information jewelry knowledge lettuce lightning luggage merchandise news
+  police progress research salmon seafood seaweed shellfish shrimp spinach squid thunder toast trash trout
+  underwear weather work`);
