@@ -1,6 +1,5 @@
-import { type Language, otherLanguage, type Warning } from '@lorito/contract';
+import { fold, type Language, otherLanguage, type Warning } from '@lorito/contract';
 import type { Page } from '@playwright/test';
-import { searchForm } from '../../app/domain/search';
 import { emptyDatabase, openSqlite, storeDatabase, storedThumbnails } from './storage';
 
 export interface SeedEntry {
@@ -19,6 +18,8 @@ export interface SeedEntry {
   thumbnail?: string;
   warnings?: Warning[];
 }
+
+const searchForm = (text: string) => fold(text).replaceAll('’', "'").replace(/\s+/g, ' ');
 
 function rowOf(entry: SeedEntry, index: number, now: number) {
   const { id = `entry-${index}`, sourceLang = 'en', sourceText, targetText, conversationId = null } = entry;

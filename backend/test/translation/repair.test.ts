@@ -40,6 +40,7 @@ test.each([
 ])("a hint's own wording is not a fault, and hides none: %s", async (english, warnings) => {
   const glossary = {
     answer: () => undefined,
+    dish: () => undefined,
     hints: () => [{ term: 'un día sí y otro no', meaning: 'every other day' }],
   };
   const text = 'Dele 5 ml un día sí y otro no.';
