@@ -134,3 +134,21 @@ test('a file that is no picture, and a picture with no text, each say so', async
   await page.reload();
   await expect(app.button('Import photo')).toBeVisible();
 });
+
+test('a camera that opens after its tab was left is turned off', async ({ app, page, context }) => {
+  await context.grantPermissions(['camera']);
+  await page.addInitScript(() => {
+    const { mediaDevices } = navigator;
+    const open = mediaDevices.getUserMedia.bind(mediaDevices);
+    mediaDevices.getUserMedia = async (constraints) => {
+      await new Promise((resolve) => (window.letCameraOpen = resolve));
+      return (window.cameraStream = await open(constraints));
+    };
+  });
+  await app.open('/camera');
+  await page.waitForFunction(() => 'letCameraOpen' in window);
+  await app.tab('Translate').click();
+  await expect(app.input).toBeVisible();
+  await page.evaluate(() => window.letCameraOpen());
+  await expect.poll(() => page.evaluate(() => window.cameraStream?.active)).toBe(false);
+});

@@ -14,7 +14,7 @@ interface Shutter {
   shoot: () => void;
 }
 
-export function useShutter(): Shutter {
+export function useShutter(onStarted: () => void): Shutter {
   const frameRef = useRef<View>(null);
   const cameraRef = useRef<CameraView>(null);
   const [started, setStarted] = useState(false);
@@ -28,6 +28,7 @@ export function useShutter(): Shutter {
   });
 
   function onCameraReady(): void {
+    onStarted();
     // An untuned preview still takes photos.
     void Promise.allSettled([tunePreview(frameRef.current)]).then(() => setStarted(true));
   }

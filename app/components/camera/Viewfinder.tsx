@@ -19,10 +19,16 @@ import { PairPill } from './PairPill';
 const SHUTTER = 80;
 const SIDE_BUTTON = 54;
 
-export function Viewfinder({ onFailed }: { onFailed: () => void }): ReactElement {
+export function Viewfinder({
+  onStarted,
+  onFailed,
+}: {
+  onStarted: () => void;
+  onFailed: () => void;
+}): ReactElement {
   const styles = useStyles();
   const words = useWording(cameraWording);
-  const { frameRef, cameraRef, onCameraReady, ready, shoot } = useShutter();
+  const { frameRef, cameraRef, onCameraReady, ready, shoot } = useShutter(onStarted);
   const { pick } = usePhotoFlow();
   const [torch, setTorch] = useState(false);
   return (

@@ -9,3 +9,5 @@ export async function previewObstacle(): Promise<PreviewObstacle | null> {
 
 /** Resolves once the preview inside `frame` can give a readable photo. A phone's can as soon as it says so. */
 export async function tunePreview(frame: View | null): Promise<void> {}
+
+export const PREVIEW_MUST_FINISH_STARTING: boolean = false;

@@ -18,3 +18,6 @@ export async function tunePreview(frame: HTMLElement | null): Promise<void> {
   const [track] = (video.srcObject as MediaStream).getVideoTracks();
   await track.applyConstraints({ width: { ideal: LIMITS.photoLongSide } });
 }
+
+/** expo-camera never turns off a browser's camera that opens after its view has gone. */
+export const PREVIEW_MUST_FINISH_STARTING = true;
