@@ -149,3 +149,11 @@ test.each([
 ])('given as %s, "%s" looks like %s', async (source, text, language) => {
   expect((await translate(source, text, MODEL, { dictionary })).looksLike).toBe(language);
 });
+
+test.each([
+  ['He got a penicillin shot.', 'Le pusieron peniciro.', 'Le pusieron penicilina.'],
+  ['We sell umbrellas and pillows.', 'Vendemos paraguas y almohados.', 'Vendemos paraguas y almohadas.'],
+  ['We sell umbrellas.', 'Vendemos quitasoles.', 'Vendemos quitasoles.'],
+])('only a noun that the model half made up is respelt: %s', async (text, written, wanted) => {
+  expect((await translate('en', text, { [text]: written }, { dictionary })).text).toBe(wanted);
+});

@@ -8,6 +8,7 @@ import type { Attempt } from '../repair/attempt';
 import { matchClauseEnds, matchSentenceEnds } from './ends';
 import { restoreCapitals, restoreDashes, restoreNames } from './letters';
 import { localiseNumbers } from './numbers';
+import { restoreSpellings } from './spellings';
 
 /** Gives the model's translation back what cleaning and protecting took from its source. */
 export function restore(
@@ -18,7 +19,8 @@ export function restore(
   const { source, target, region } = context;
   if (wentBackwards(written, text, context)) return { translation: written };
   const asWritten = (plain: string): string => fromPlaceholders(restoreCapitals(written, plain), written);
-  const faithful = localiseNumbers(sentence.text, restoreNames(sentence.text, text, source), target, region);
+  const spelt = restoreSpellings(sentence, restoreNames(sentence.text, text, source), context);
+  const faithful = localiseNumbers(sentence.text, spelt, target, region);
   // Cleaning may have found a question in speech.
   const punctuated = sentence.text.endsWith('?') && !written.includes('?') ? sentence.text : written;
   const ended = isClause
