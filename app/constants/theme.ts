@@ -17,6 +17,8 @@ const light = {
   ...fixedColors,
   background: '#F8F9FA',
   card: '#FFFFFF',
+  /** In the dark, a shadow alone does not set a card off. */
+  cardEdge: '#FFFFFF',
   line: '#ECE8E4',
   text: '#27211D',
   quiet: '#66605B',
@@ -49,6 +51,7 @@ const dark: Colors = {
   ...fixedColors,
   background: '#151718',
   card: '#202425',
+  cardEdge: '#2F3436',
   line: '#2F3436',
   text: '#ECEDEE',
   quiet: '#A3A9AE',

@@ -1,4 +1,4 @@
-import type { Box, PhotoReply } from '@lorito/contract';
+import type { Box, OcrBlock, PhotoReply } from '@lorito/contract';
 import type { Size } from './framing';
 import type { TranslatedText } from './history';
 
@@ -37,4 +37,15 @@ export function placeBox([topLeft, topRight, bottomRight]: Box, scale: number): 
 export function splitPrice(text: string): { words: string; price?: string } {
   const match = CLOSING_PRICE.exec(text);
   return match ? { words: text.slice(0, match.index), price: match[1] } : { words: text };
+}
+
+/** A line with tall and hanging letters has a box up to this much higher than one without, in the same type. */
+const SAME_TYPE_WITHIN = 1.45;
+
+/** Each block's line height in the photo's pixels, evened out so that like print is painted alike. */
+export function lineHeights(blocks: OcrBlock[]): number[] {
+  const measured = blocks.map(({ box, look }) => placeBox(box, 1).height / (look?.lines ?? 1));
+  return measured.map((height) =>
+    Math.min(...measured.filter((other) => other * SAME_TYPE_WITHIN >= height)),
+  );
 }

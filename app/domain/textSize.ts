@@ -52,10 +52,14 @@ function linesNeeded(widths: number[], lineWidth: number): number {
 }
 
 /** The original's size where the translation fits its box at that, and otherwise as large as does. */
-export function paintedSize(text: string, box: { width: number; height: number }, lines: number): TextSize {
+export function paintedSize(
+  text: string,
+  box: { width: number; height: number },
+  lineHeight: number,
+): TextSize {
   const leading = 1.15;
   const widths = text.split(/\s+/).map(paintedWidth);
-  let fontSize = Math.min(box.height / lines / leading, box.width / Math.max(...widths));
+  let fontSize = Math.min(lineHeight / leading, box.width / Math.max(...widths));
   while (linesNeeded(widths, box.width / fontSize) * fontSize * leading > box.height + 0.01) fontSize *= 0.94;
   // Android throws on a font size of 0.
   fontSize = Math.max(1, fontSize || 0);

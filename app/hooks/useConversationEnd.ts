@@ -24,8 +24,8 @@ export function useConversationEnd(): ConversationEnd {
   async function endAnyway(): Promise<void> {
     setUntranslated(0);
     if (await endConversation())
-      showToast(words.saved, { action: { label: words.view, onPress: openHistory } });
-    else showToast(words.ended);
+      showToast(words.saved, { action: { label: words.view, onPress: openHistory }, centred: true });
+    else showToast(words.ended, { centred: true });
   }
 
   async function end(): Promise<void> {

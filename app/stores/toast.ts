@@ -5,9 +5,11 @@ interface ToastOptions {
   action?: { label: string; onPress: () => void };
   /** By default, long enough to read the message and reach its action. */
   durationMs?: number;
+  /** For a screen with controls at both ends. */
+  centred?: boolean;
 }
 
-interface Toast extends Pick<ToastOptions, 'action'> {
+interface Toast extends Pick<ToastOptions, 'action' | 'centred'> {
   message: string;
   timer: ReturnType<typeof setTimeout>;
 }
@@ -22,14 +24,14 @@ export function dismissToast(): void {
 }
 
 /** Replaces the toast that is showing. */
-export function showToast(message: string, { action, durationMs }: ToastOptions = {}): void {
+export function showToast(message: string, { action, durationMs, centred }: ToastOptions = {}): void {
   const timeToRead = Math.max(
     action ? DURATION_MS.withAction : DURATION_MS.least,
     message.length * DURATION_MS.perCharacter,
   );
   dismissToast();
   useToast.setState({
-    toast: { message, action, timer: setTimeout(dismissToast, durationMs ?? timeToRead) },
+    toast: { message, action, centred, timer: setTimeout(dismissToast, durationMs ?? timeToRead) },
   });
   announce(message);
 }

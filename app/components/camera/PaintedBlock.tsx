@@ -13,6 +13,7 @@ interface PaintedBlockProps {
   block: OcrBlock;
   /** Points for each of the photo's pixels. */
   scale: number;
+  lineHeight: number;
   translated: boolean;
   chosen: boolean;
   onChoose: (index: number) => void;
@@ -22,6 +23,7 @@ interface PaintedBlockProps {
 export const PaintedBlock = memo(function PaintedBlock({
   block,
   scale,
+  lineHeight,
   translated,
   chosen,
   onChoose,
@@ -31,7 +33,7 @@ export const PaintedBlock = memo(function PaintedBlock({
   const { radians, ...place } = placeBox(block.box, scale);
   const { paper, ink, lines } = block.look ?? { paper: colors.card, ink: colors.text, lines: 1 };
   const { words, price } = lines === 1 ? splitPrice(block.translated) : { words: block.translated };
-  const size = paintedSize(block.translated, place, lines);
+  const size = paintedSize(block.translated, place, lineHeight * scale);
   const headroom = size.fontSize * ACCENT_ROOM;
   const lettering = [styles.lettering, size, { color: ink, paddingTop: headroom, marginTop: -headroom }];
   const bleed = Math.ceil(place.height / lines / 8);

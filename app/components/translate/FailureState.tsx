@@ -33,12 +33,13 @@ export function OfflineState(): ReactElement {
   );
 }
 
-/** With the keyboard up it shrinks to a banner, so that the cause and Retry stay in view. */
+/** With little room it shrinks to a banner, so that the cause and Retry stay in view. */
 export function FailureState({ code }: { code: FailureCode }): ReactElement {
   const { retry } = useWording(commonWording);
   const words = useWording(failureWording).request[code];
   const retrying = useTranslate((state) => state.status === 'loading');
-  if (useTypingRoom().cramped) {
+  const short = useShortScreen();
+  if (useTypingRoom().cramped || short) {
     return (
       <>
         <Banner tone="danger" message={words.title} action={{ label: retry, onPress: retryInput }} />

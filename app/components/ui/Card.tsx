@@ -18,7 +18,12 @@ export function Divider(): ReactElement {
 
 const useStyles = themedStyles((colors) => ({
   card: { borderRadius: radius.card, padding: spacing.margin },
-  raised: { backgroundColor: colors.card, boxShadow: shadows.card },
+  raised: {
+    backgroundColor: colors.card,
+    boxShadow: shadows.card,
+    borderWidth: 1,
+    borderColor: colors.cardEdge,
+  },
   peach: { backgroundColor: colors.peach },
   divider: { height: 1, backgroundColor: colors.line },
 }));

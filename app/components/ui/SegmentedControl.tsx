@@ -65,5 +65,5 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: 14,
   },
   segment: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: 12, borderRadius: 11 },
-  chosen: { backgroundColor: colors.card },
+  chosen: { backgroundColor: colors.card, boxShadow: `0 0 0 1.5px ${colors.brand}` },
 }));

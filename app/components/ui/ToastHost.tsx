@@ -42,7 +42,7 @@ export function ToastHost({ toastAt = 'bottom' }: ToastHostProps): ReactElement 
       style={[
         styles.place,
         action ? styles.touchable : styles.untouchable,
-        { [toastAt]: distances[toastAt] },
+        toast.centred ? styles.centred : { [toastAt]: distances[toastAt] },
       ]}
     >
       <Motion
@@ -65,6 +65,7 @@ export function ToastHost({ toastAt = 'bottom' }: ToastHostProps): ReactElement 
 
 const useStyles = themedStyles((colors) => ({
   place: { position: 'absolute', left: spacing.margin, right: spacing.margin, alignItems: 'center' },
+  centred: { top: 0, bottom: ABOVE_TAB_BAR, justifyContent: 'center' },
   touchable: { pointerEvents: 'box-none' },
   untouchable: { pointerEvents: 'none' },
   toast: {

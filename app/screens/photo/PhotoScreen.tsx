@@ -10,6 +10,7 @@ import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { SheetSurface } from '@/components/ui/Sheet';
 import { cameraWording } from '@/constants/wording/camera';
 import type { Photo } from '@/domain/framing';
+import { lineHeights } from '@/domain/photoText';
 import { usePhotoFlow } from '@/hooks/usePhotoFlow';
 import { usePhotoReading } from '@/hooks/usePhotoReading';
 import { useShortScreen } from '@/hooks/useShortScreen';
@@ -25,6 +26,7 @@ function Results({ photo }: { photo: Photo }): ReactElement {
   const [view, setView] = useState<(typeof VIEWS)[number]>('translated');
   const [chosen, setChosen] = useState<number | null>(null);
   const blocks = reading.status === 'success' ? reading.value.blocks : [];
+  const heights = lineHeights(blocks);
   return (
     <DarkStage>
       <StageBar action={{ icon: Crop, label: words.crop, onPress: crop }}>
@@ -42,11 +44,12 @@ function Results({ photo }: { photo: Photo }): ReactElement {
         {(room) => (
           <ZoomablePhoto photo={photo} room={room}>
             {(scale) =>
-              blocks.map((block) => (
+              blocks.map((block, place) => (
                 <PaintedBlock
                   key={block.index}
                   block={block}
                   scale={scale}
+                  lineHeight={heights[place]}
                   translated={view === 'translated'}
                   chosen={block.index === chosen}
                   onChoose={setChosen}

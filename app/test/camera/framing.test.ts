@@ -70,7 +70,7 @@ test.each([
 
 test('a longer translation is painted smaller, and never at no size', () => {
   const box = { width: 200, height: 23 };
-  expect(paintedSize('Exit', box, 1).fontSize).toBeCloseTo(20);
-  expect(paintedSize('Emergency exit only, an alarm will sound', box, 1).fontSize).toBeLessThan(11);
-  expect(paintedSize('', { width: 0, height: 0 }, 1).fontSize).toBe(1);
+  expect(paintedSize('Exit', box, 23).fontSize).toBeCloseTo(20);
+  expect(paintedSize('Emergency exit only, an alarm will sound', box, 23).fontSize).toBeLessThan(11);
+  expect(paintedSize('', { width: 0, height: 0 }, 0).fontSize).toBe(1);
 });
