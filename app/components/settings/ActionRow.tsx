@@ -2,8 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { RowLabel, type RowLabelProps } from '@/components/ui/RowLabel';
-import { Touchable } from '@/components/ui/Touchable';
-import { sizes, spacing } from '@/constants/theme';
+import { TouchableRow } from '@/components/ui/TouchableRow';
 import { useColors } from '@/hooks/useTheme';
 
 interface ActionRowProps extends RowLabelProps {
@@ -15,19 +14,13 @@ interface ActionRowProps extends RowLabelProps {
 export function ActionRow({ icon: Icon, busy, onPress, ...words }: ActionRowProps): ReactElement {
   const ink = useColors()[words.color ?? 'quiet'];
   return (
-    <Touchable aria-busy={busy} onPress={() => onPress()} style={styles.row}>
+    <TouchableRow aria-busy={busy} onPress={() => onPress()} style={styles.row}>
       <RowLabel {...words} />
       {busy ? <ActivityIndicator aria-hidden color={ink} /> : <Icon color={ink} size={22} />}
-    </Touchable>
+    </TouchableRow>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    minHeight: sizes.button,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.gap,
-    paddingVertical: 10,
-  },
+  row: { paddingVertical: 10 },
 });

@@ -15,10 +15,14 @@ import { useTypingRoom } from '@/hooks/useTypingRoom';
 import { useWording } from '@/hooks/useWording';
 import { retryInput, useTranslate } from '@/stores/translate';
 
+function useLittleRoom(): boolean {
+  const short = useShortScreen();
+  return useTypingRoom().cramped || short;
+}
+
 export function OfflineState(): ReactElement {
   const words = useWording(translateWording);
-  const short = useShortScreen();
-  if (useTypingRoom().cramped || short) {
+  if (useLittleRoom()) {
     return (
       <>
         <Banner tone="info" icon={WifiOff} message={words.offlineTitle} />
@@ -38,8 +42,7 @@ export function FailureState({ code }: { code: FailureCode }): ReactElement {
   const { retry } = useWording(commonWording);
   const words = useWording(failureWording).request[code];
   const retrying = useTranslate((state) => state.status === 'loading');
-  const short = useShortScreen();
-  if (useTypingRoom().cramped || short) {
+  if (useLittleRoom()) {
     return (
       <>
         <Banner tone="danger" message={words.title} action={{ label: retry, onPress: retryInput }} />

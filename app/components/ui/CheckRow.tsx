@@ -1,34 +1,28 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { sizes, spacing } from '@/constants/theme';
+import { spacing } from '@/constants/theme';
 import { themedStyles, useColors } from '@/hooks/useTheme';
 import { RowLabel } from './RowLabel';
 import type { SwitchRowProps } from './SwitchRow';
-import { Touchable } from './Touchable';
+import { TouchableRow } from './TouchableRow';
 
 /** A tick box with its label, for a choice that takes effect only once confirmed. */
 export function CheckRow({ value, onChange, ...words }: SwitchRowProps): ReactElement {
   const styles = useStyles();
   const colors = useColors();
   return (
-    <Touchable role="checkbox" aria-checked={value} onPress={() => onChange(!value)} style={styles.row}>
+    <TouchableRow role="checkbox" aria-checked={value} onPress={() => onChange(!value)} style={styles.row}>
       <View style={[styles.box, value && styles.ticked]}>
         {value && <Check color={colors.onBrand} size={18} strokeWidth={3} />}
       </View>
       <RowLabel {...words} />
-    </Touchable>
+    </TouchableRow>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
-  row: {
-    minHeight: sizes.button,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.gap,
-    paddingVertical: spacing.tiny,
-  },
+  row: { paddingVertical: spacing.tiny },
   box: {
     width: 26,
     height: 26,

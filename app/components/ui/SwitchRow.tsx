@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { radius, sizes, spacing } from '@/constants/theme';
+import { radius, spacing } from '@/constants/theme';
 import { themedStyles } from '@/hooks/useTheme';
 import { Motion } from './Motion';
 import { RowLabel } from './RowLabel';
-import { Touchable } from './Touchable';
+import { TouchableRow } from './TouchableRow';
 
 const TRACK = { width: 50, height: 30, padding: 3 };
 const THUMB = TRACK.height - 2 * TRACK.padding;
@@ -20,7 +20,7 @@ export interface SwitchRowProps {
 export function SwitchRow({ label, hint, value, onChange }: SwitchRowProps): ReactElement {
   const styles = useStyles();
   return (
-    <Touchable
+    <TouchableRow
       role="switch"
       aria-label={label}
       aria-checked={value}
@@ -32,18 +32,12 @@ export function SwitchRow({ label, hint, value, onChange }: SwitchRowProps): Rea
       <View style={[styles.track, value && styles.on]}>
         <Motion to={{ translateX: value ? TRACK.width - TRACK.height : 0 }} style={styles.thumb} />
       </View>
-    </Touchable>
+    </TouchableRow>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
-  row: {
-    minHeight: sizes.button,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.gap,
-    paddingVertical: spacing.gap,
-  },
+  row: { paddingVertical: spacing.gap },
   track: { ...TRACK, borderRadius: radius.round, backgroundColor: colors.switchOff },
   on: { backgroundColor: colors.brand },
   thumb: { width: THUMB, height: THUMB, borderRadius: radius.round, backgroundColor: colors.onBrand },
