@@ -7,9 +7,8 @@ import numpy as np
 import onnx
 from onnx import TensorProto, ValueInfoProto, helper, numpy_helper
 
-FUSED = {"DynamicQuantizeMatMul", "MultiHeadAttention", "SkipLayerNormalization", "Gelu"}
+FUSED = {"DynamicQuantizeMatMul", "MultiHeadAttention", "Gelu"}
 EPSILON = 1e-5
-ZERO_POINT = 128  # Weights are unsigned: with signed ones, processors that lack VNNI overflow in the 8-bit product.
 
 
 class Graph:
@@ -21,10 +20,7 @@ class Graph:
         self.constants: dict[str, np.ndarray] = {}
 
     def weight(self, name: str) -> str:
-        value = self.stored[name]
-        self.constants[name] = (
-            (value.astype(np.int16) + ZERO_POINT).astype(np.uint8) if value.dtype == np.int8 else value
-        )
+        self.constants[name] = self.stored[name]
         return name
 
     def constant(self, value: Any, kind: type = np.int64) -> str:
@@ -45,19 +41,32 @@ class Graph:
     def embed(self, table: str, ids: str) -> str:
         rows = self.apply("Cast", self.apply("Gather", self.weight(f"{table}.weight"), ids), to=TensorProto.FLOAT)
         scales = self.apply("Gather", self.weight(f"{table}.weight.scale"), ids)
-        return self.apply("Mul", self.apply("Sub", rows, self.constant(ZERO_POINT, np.float32)), scales)
+        return self.apply("Mul", rows, scales)
 
-    def linear(self, x: str, *layers: str, bias: str = "") -> str:
+    def leading_rows(self, table: str) -> str:
+        """One row for each source piece."""
+        return self.apply("Slice", table, self.constant([0]), self.apply("Shape", "ids", start=1))
+
+    def product(self, x: str, matrix: str, scales: str, bias: str) -> str:
+        matrix, scales = self.apply("Transpose", matrix), self.apply("Squeeze", scales)
+        return self.apply("DynamicQuantizeMatMul", x, matrix, scales, "", bias)
+
+    def linear(self, x: str, *layers: str) -> str:
         """Several layers make one product, with their outputs side by side."""
 
         def joined(part: str) -> str:
             weights = [self.weight(f"{layer}.{part}") for layer in layers]
             return self.apply("Concat", *weights, axis=0) if len(weights) > 1 else weights[0]
 
-        matrix, scales = self.apply("Transpose", joined("weight")), self.apply("Squeeze", joined("weight.scale"))
-        return self.apply(
-            "DynamicQuantizeMatMul", x, matrix, scales, self.constant(ZERO_POINT, np.uint8), bias or joined("bias")
-        )
+        return self.product(x, *map(joined, ("weight", "weight.scale", "bias")))
+
+    def small_linear(self, x: str, layer: str) -> str:
+        """For a layer too small to be stored in 8 bits."""
+        return self.apply("Gemm", x, self.weight(f"{layer}.weight"), self.weight(f"{layer}.bias"), transB=1)
+
+    def output(self, name: str, value: str, kind: int, *shape: int | str) -> ValueInfoProto:
+        self.several("Identity", [value], [name])
+        return helper.make_tensor_value_info(name, kind, shape)
 
     def query_key_value(self, x: str, attention: str) -> list[str]:
         return self.several(
@@ -72,15 +81,9 @@ class Graph:
         return self.linear(self.apply("Gelu", self.linear(x, f"{name}.up")), f"{name}.down")
 
     def add_and_norm(self, x: str, change: str, norm: str) -> tuple[str, str]:
-        """Gives the sum, then the sum normalised."""
-        total, normed = f"{norm}:sum", f"{norm}:normed"
-        self.several(
-            "SkipLayerNormalization",
-            [x, change, self.weight(f"{norm}.weight"), self.weight(f"{norm}.bias")],
-            [normed, "", "", total],
-            epsilon=EPSILON,
-        )
-        return total, normed
+        """Gives the sum, then the sum normalised. An `Add` would be fused into an operator that takes four times as long."""
+        total, gain, bias = self.apply("Sum", x, change), self.weight(f"{norm}.weight"), self.weight(f"{norm}.bias")
+        return total, self.apply("LayerNormalization", total, gain, bias, epsilon=EPSILON)
 
     def save(self, path: Path, inputs: list[ValueInfoProto], outputs: list[ValueInfoProto]) -> None:
         graph = helper.make_graph(

@@ -3,11 +3,14 @@ import type { TranslationEngine } from '../engines/translation/engine';
 import type { Dictionary } from './dictionary';
 import type { Glossary } from './glossary';
 
-/** What translations come from. */
-export interface Resources {
-  engine: TranslationEngine;
+export interface References {
   dictionary?: Dictionary;
   glossary?: Glossary;
+}
+
+/** What translations come from. */
+export interface Resources extends References {
+  engine: TranslationEngine;
 }
 
 /** The same for every text of a request. */

@@ -1,23 +1,32 @@
-import { fold } from '@lorito/contract';
-import { type Hint, MAX_HINTS } from '../engines/translation/engine';
+import type { Hint } from '../engines/translation/engine';
+import { phrasesInto } from '../engines/translation/offers/phrase-table';
 import type { Context } from './context';
-import { COMMON_WORDS, WORD_NAMES } from './word-lists';
+import { wordingsOf } from './glossary/wordings';
+import { findNames } from './protect/names';
 import { startsLower, wordsOf } from './words';
 
-const SHORTEST_HINTED = 4;
-
-/** The glossary's terms first, and then the longest uncommon words for which the dictionary has one meaning only. */
+/** Names as they are, the glossary's terms, and the dictionary's meaning for a word that the model's corpus lacks. */
 export function hintsFor(text: string, context: Context): Hint[] {
-  const { dictionary, glossary, source, region } = context;
-  const hints = glossary?.hints(text, context) ?? [];
-  const notNames = wordsOf(text).filter(
-    (word, place) => startsLower(word) || (place === 0 && !WORD_NAMES.has(fold(word))),
+  const names = findNames(text, context.source).map(({ start, end }) => text.slice(start, end));
+  const found = [
+    ...names.map((name) => ({ term: name, meaning: name })),
+    ...(context.glossary?.hints(text, context) ?? []),
+    ...wordsOf(text)
+      .filter(
+        (word, place) =>
+          (place === 0 || startsLower(word)) && !phrasesInto(context.target).findWord(word).votes,
+      )
+      .flatMap((word) => fromDictionary(word, context)),
+  ];
+  return found.filter(
+    ({ term }, index) => !found.slice(0, index).some((earlier) => earlier.term.includes(term)),
   );
-  for (const term of notNames.sort((a, b) => b.length - a.length)) {
-    if (hints.length === MAX_HINTS || term.length < SHORTEST_HINTED) break;
-    if (COMMON_WORDS[source].has(fold(term)) || hints.some((hint) => hint.term.includes(term))) continue;
-    const meaning = dictionary?.soleMeaning(term, source, region);
-    if (meaning) hints.push({ term, meaning, optional: true });
-  }
-  return hints;
+}
+
+function fromDictionary(term: string, { dictionary, source, target, region }: Context): Hint[] {
+  const [entry] = dictionary?.lookUp(term, source) ?? [];
+  const meaning =
+    entry && dictionary?.answer(entry.partOfSpeech === 'noun' ? term : entry.headword, source, region);
+  if (!meaning) return [];
+  return [{ term, meaning, ...(entry.partOfSpeech === 'verb' && { wordings: wordingsOf(meaning, target) }) }];
 }

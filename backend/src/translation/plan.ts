@@ -2,6 +2,7 @@ import type { Warning } from '@lorito/contract';
 import type { Sentence } from '../engines/translation/engine';
 import { spellDates } from './clean/dates';
 import { cleanSentence } from './clean/sentence';
+import { mendTypos } from './clean/typos';
 import type { Context } from './context';
 import { hintsFor } from './hints';
 import { isSurelyIn } from './language-guess';
@@ -56,7 +57,7 @@ function carryOver(text: string, { source, target, region }: Context): Finished 
 }
 
 function planSentence(written: string, context: Context, isClause: boolean): Part[] {
-  const { engine, source, target, formality, region } = context;
+  const { engine, dictionary, source, target, formality, region } = context;
   const inHalves = (): Part[] => planPieces(refine(halve(written), peelEdges), context, true);
   if (written.length > NEVER_FITS || !hasPlaceholdersEnough(written)) return inHalves();
 
@@ -65,7 +66,7 @@ function planSentence(written: string, context: Context, isClause: boolean): Par
   if (listed) return listed;
   if (isSurelyIn(target, written) || isOnlyAName(written, context)) return [{ translation: written }];
 
-  const text = toPlaceholders(cleaned);
+  const text = toPlaceholders(dictionary ? mendTypos(cleaned, source, dictionary) : cleaned);
   if (!engine.fits(text)) return inHalves();
   const style = target === 'es' ? { formality, region } : {};
   return [{ written, isClause, sentence: { text, target, ...style, hints: hintsFor(text, context) } }];

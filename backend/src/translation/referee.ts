@@ -1,51 +1,15 @@
 import { otherLanguage } from '@lorito/contract';
-import type { Sentence } from '../engines/translation/engine';
 import type { Referee } from '../engines/translation/teamwork';
-import { addressesAsAsked } from './address';
 import { read } from './check/reading';
 import type { Dictionary } from './dictionary';
 import type { Glossary } from './glossary';
-import { placeholdersIn } from './protect/placeholders';
 import { harmOf, judge } from './repair/attempt';
-import { foldedWordsOf } from './words';
-
-/** Where a term is less of its sentence than this, the better model's fluency is worth more than our wording of it. */
-const BINDING_SHARE = 1 / 3;
-const STEM_LETTERS = 4;
+import { suits } from './suits';
 
 export function createReferee(dictionary: Dictionary, glossary: Glossary): Referee {
   return {
-    suits: (sentence, translation) =>
-      placeholdersIn(sentence.text).every((placeholder) => translation.includes(placeholder)) &&
-      followsHints(sentence, translation, glossary) &&
-      (sentence.target === 'en' || addressesAsAsked(sentence, translation, dictionary)),
+    suits: (sentence, translation) => suits(sentence, translation, { dictionary, glossary }),
     harm: ({ text, target, hints = [] }, candidate) =>
       harmOf(judge(read(text, otherLanguage(target)), hints, candidate)),
   };
-}
-
-/** A hint binds where its term is much of the sentence, and wherever the other region's word was used. */
-function followsHints(
-  { text, region, hints = [] }: Sentence,
-  translation: string,
-  glossary: Glossary,
-): boolean {
-  const ignored = hints
-    .filter(({ meaning, optional }) => !optional && !says(translation, meaning))
-    .map(({ term }) => term);
-  if (ignored.some((term) => term.length >= BINDING_SHARE * text.length)) return false;
-  if (ignored.length === 0 || !region) return true;
-  return !glossary
-    .hints(text, { source: 'en', region: region === 'es-ES' ? 'es-MX' : 'es-ES' })
-    .some(({ term, meaning }) => ignored.includes(term) && says(translation, meaning));
-}
-
-/** A meaning is a lemma, so its words are looked for by their stems, and its little words not at all. */
-function says(translation: string, meaning: string): boolean {
-  const written = foldedWordsOf(translation);
-  const words = foldedWordsOf(meaning);
-  const weighty = words.filter(({ length }) => length >= STEM_LETTERS);
-  return (weighty.length > 0 ? weighty : words)
-    .map((word) => word.replace(/(?<=...)[aei]r(?:se)?$/, '').slice(0, STEM_LETTERS))
-    .every((stem) => written.some((word) => word.startsWith(stem)));
 }

@@ -35,13 +35,18 @@ export function createTextTranslator({ cache, ...resources }: TextTranslatorOpti
         pending.map(({ sentence }) => sentence),
         resources.engine.health().name,
         recent,
-        (sentences) => translateAndRepair(resources.engine, sentences, signal),
+        (sentences) => translateAndRepair(resources, sentences, signal),
       );
 
       let next = 0;
-      const finished = drafts.map(({ parts }) =>
-        parts.map((part) => (isPending(part) ? restore(part, attempts[next++], context) : part)),
-      );
+      const finished = drafts.map(({ parts }) => {
+        let previous = '';
+        return parts.map((part) => {
+          const done = isPending(part) ? restore(part, attempts[next++], previous, context) : part;
+          if (hasWords(done.translation)) previous = done.translation;
+          return done;
+        });
+      });
       return {
         translations: drafts.map(({ unmask }, index) =>
           unmask(finished[index].map(({ translation }) => translation).join('')),

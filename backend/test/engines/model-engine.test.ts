@@ -38,6 +38,30 @@ test('addresses the reader as usted or as tú', async () => {
   expect(informal.text).toMatch(/\b(puedes|podrías|ayudas)\b/i);
 });
 
+test('writes a rare word from the phrase table', async () => {
+  const [{ text }] = await engine.translate([{ text: 'The locksmith has a screwdriver.', target: 'es' }]);
+  expect(text).toMatch(/cerrajero.*(destornillador|desarmador)/);
+});
+
+test.each([
+  ['We bought a car.', { term: 'car', meaning: 'tractor' }, /compramos un tractor/i],
+  [
+    'She spilled the beans yesterday.',
+    {
+      term: 'spilled the beans',
+      meaning: 'revelar el secreto',
+      wordings: ['revela el secreto', 'reveló el secreto', 'revelaron el secreto'],
+    },
+    /reveló el secreto/i,
+  ],
+])('follows a hint, in the form that %j needs', async (text, hint, means) => {
+  expect((await engine.translate([{ text, target: 'es', hints: [hint] }]))[0].text).toMatch(means);
+});
+
+test('translates a sentence that has nothing on offer', async () => {
+  expect(await engine.translate([{ text: '...', target: 'es' }, SAMPLES[0]])).toHaveLength(2);
+});
+
 test('offers different alternatives, a sound one first', async () => {
   for (const [index, candidates] of (await engine.alternatives(SAMPLES)).entries()) {
     expect(new Set(candidates.map(({ text }) => text)).size).toBeGreaterThan(2);
@@ -59,11 +83,11 @@ test('names the missing file when the model is not there', async () => {
 
 test('no text can produce a control piece', async () => {
   const vocabulary = await Vocabulary.load(options.folder);
-  const parts = fc.oneof(fc.constantFrom('</s>', '< /s>', '<es>', '< formal>', '< term>', ' '), fc.string());
+  const parts = fc.oneof(fc.constantFrom('</s>', '< /s>', '<es>', '< formal>', '< spain>', ' '), fc.string());
   fc.assert(
     fc.property(fc.array(parts), (pieces) => {
-      const ids = vocabulary.sourceIds({ text: pieces.join('').slice(0, 100), target: 'en' }).slice(1, -1);
-      expect(ids.filter((id) => id <= CONTROL.means)).toEqual([]);
+      const ids = vocabulary.source({ text: pieces.join('').slice(0, 100), target: 'en' }).ids.slice(1, -1);
+      expect(ids.filter((id) => Object.values(CONTROL).includes(id))).toEqual([]);
     }),
     { seed: 1 },
   );

@@ -3,8 +3,8 @@ import { expect, test } from 'vitest';
 import { BatchQueue } from '../../src/engines/translation/batch-queue';
 import { Scheduler } from '../../src/engines/translation/scheduler';
 
-const sentence = (mark, length = 20) => Array(length).fill(mark);
-const greedy = (...sources) => ({ search: 'greedy', sources });
+const sentence = (mark, length = 20) => ({ ids: Array(length).fill(mark) });
+const greedy = (...sources) => sources.map((source) => ({ source, width: 1 }));
 const settle = () => new Promise(setImmediate);
 
 /** One worker that echoes its batch, when the test lets it. */
@@ -14,9 +14,9 @@ function pausedPool() {
   const turn = (job, signal) =>
     new Promise((resolve) =>
       batches.push({
-        ...job,
+        sources: job.map(({ source }) => source),
         signal,
-        finish: () => resolve(job.sources.map((ids) => [{ ids, finished: true }])),
+        finish: () => resolve(job.map(({ source: { ids } }) => [{ ids, finished: true }])),
       }),
     );
   return {
@@ -35,30 +35,26 @@ function pausedPool() {
 
 test('every request gets its own sentences back, in order', async () => {
   const requests = fc.array(
-    fc.tuple(
-      fc.constantFrom('greedy', 'beam'),
-      fc.array(fc.integer({ min: 1, max: 128 }), { maxLength: 30 }),
-    ),
+    fc.tuple(fc.constantFrom(1, 5), fc.array(fc.integer({ min: 1, max: 128 }), { maxLength: 30 })),
   );
   await fc.assert(
     fc.asyncProperty(requests, async (shapes) => {
       const pool = pausedPool();
       const scheduler = new Scheduler(pool, 10_000);
-      const jobs = shapes.map(([search, lengths], request) => ({
-        search,
-        sources: lengths.map((length, index) => sentence(100 * request + index, length)),
-      }));
+      const jobs = shapes.map(([width, lengths], request) =>
+        lengths.map((length, index) => ({ source: sentence(100 * request + index, length), width })),
+      );
       const results = Promise.all(jobs.map((job) => scheduler.run(job)));
       await pool.finishAll();
-      expect((await results).map((result) => result.map(([{ ids }]) => ids))).toEqual(
-        jobs.map(({ sources }) => sources),
+      expect((await results).map((result) => result.map(([{ ids }]) => ({ ids })))).toEqual(
+        jobs.map((job) => job.map(({ source }) => source)),
       );
     }),
     { seed: 1, numRuns: 50 },
   );
 });
 
-test('a typed sentence overtakes what is left of a long text', async () => {
+test('a typed sentence overtakes what is left of a long text, and does not wait for a batch of it', async () => {
   const pool = pausedPool();
   const scheduler = new Scheduler(pool, 10_000);
   scheduler.run(greedy(...Array(100).fill(sentence(1))));
@@ -66,17 +62,17 @@ test('a typed sentence overtakes what is left of a long text', async () => {
   scheduler.run(greedy(sentence(2)));
   await pool.finishAll();
   expect(pool.batches.length).toBeGreaterThan(4);
-  expect(pool.batches[1].sources).toContainEqual(sentence(2));
+  expect(pool.batches[1].sources).toEqual([sentence(2)]);
 });
 
 test('a long text is not overtaken for ever', () => {
   const queue = new BatchQueue();
   queue.add(
-    Array.from({ length: 100 }, () => ({ search: 'greedy', ids: sentence(1) })),
+    Array.from({ length: 100 }, () => ({ width: 1, source: sentence(1) })),
     0,
   );
-  queue.add([{ search: 'greedy', ids: sentence(2) }], 60_000);
-  expect(queue.take(1)[0].ids).toEqual(sentence(1));
+  queue.add([{ width: 1, source: sentence(2) }], 60_000);
+  expect(queue.take(1)[0].source).toEqual(sentence(1));
 });
 
 test('a cancelled request stops its batch and starts no other', async () => {
@@ -105,7 +101,7 @@ test('a batch goes on while another request still wants it', async () => {
   await expect(leaving).rejects.toBe('gone');
   await pool.finishAll();
   expect(pool.batches.map(({ signal }) => signal.aborted)).toEqual([false]);
-  expect((await staying)[0][0].ids).toEqual(sentence(2));
+  expect((await staying)[0][0].ids).toEqual(sentence(2).ids);
 });
 
 test('a full queue refuses at once', async () => {

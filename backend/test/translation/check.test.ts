@@ -35,6 +35,10 @@ test.each([
   ['However, she was unable to walk.', 'Sin embargo, no podía caminar.'],
   ['No fishing', 'Prohibido pescar'],
   ['It is very, very far.', 'Está muy, muy lejos.'],
+  ["Ana can't even swim.", 'Ana ni siquiera sabe nadar.'],
+  ['It is the best soup that I have ever had.', 'Es la mejor sopa que he probado nunca.'],
+  ['We toured the White House.', 'Visitamos la Casa Blanca.'],
+  ['Meet me at Seven Dials.', 'Nos vemos en Seven Dials.'],
   ['Hotel Central', 'Hotel Central'],
 ])('passes "%s" and "%s", both ways', (en, es) => {
   expect([...faults('en', en, es), ...faults('es', es, en)]).toEqual([]);

@@ -19,6 +19,7 @@ pozole (hominy soup) < +pozole
 pull someone's leg; tease < +tomar~ el pelo
 get going < +ponerse~ las pilas
 realize < +darse~ cuenta
++pass~ out > desmayarse
 faint < +desmayarse~
 `),
 );
@@ -27,6 +28,14 @@ const hintsFor = (sentence, source, region) =>
   glossary.hints(sentence, { source, region }).map(({ term, meaning }) => `${term}: ${meaning}`);
 
 describe('hints from the glossary', () => {
+  test.each([
+    ['en', 'He gave us a hand.', ['echó una mano', 'echaríamos una mano', 'echando una mano']],
+    ['en', 'They passed out.', ['se desmayaron', 'me desmayé', 'desmayarte']],
+    ['es', 'Ponte las pilas.', ['got going', 'gets going']],
+  ])('offers a verb in its other forms: %s %j', (source, sentence, forms) => {
+    expect(glossary.hints(sentence, { source })[0].wordings).toEqual(expect.arrayContaining(forms));
+  });
+
   test.each([
     ['I have a Sore  Throat.', 'Sore  Throat: dolor de garganta'],
     ['No peanuts, please', 'peanuts: cacahuates'],

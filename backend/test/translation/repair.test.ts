@@ -1,4 +1,6 @@
 import { expect, test } from 'vitest';
+import { backendPath } from '../../src/paths';
+import { loadDictionary } from '../../src/translation/dictionary';
 import { REPAIR_BUDGET } from '../../src/translation/repair';
 import { translate } from './scripted-engine';
 
@@ -50,6 +52,21 @@ test.each([
 test('the likeliest alternative that passes is taken', async () => {
   const script = { "Don't crush it.": ['Tritúrelo.', 'Aplástelo.', 'No lo triture.', 'No lo aplaste.'] };
   await expectRepaired("Don't crush it.", script, 'No lo triture.');
+});
+
+test('a lost word is looked for in the alternatives, and is no ground for a warning', async () => {
+  const text = 'We want to see the yellow house tomorrow.';
+  const [lacking, whole] = ['Queremos ver la casa mañana.', 'Queremos ver la casa amarilla mañana.'];
+  await expectRepaired(text, { [text]: [lacking, whole] }, whole);
+  await expectRepaired(text, { [text]: lacking }, lacking);
+});
+
+test('the form of address that was asked for is looked for in the alternatives', async () => {
+  const dictionary = loadDictionary(backendPath('data', 'dictionary'));
+  const script = { 'Do you want your key?': ['¿Quiere tu llave?', '¿Quiere su llave?'] };
+  expect((await translate('en', 'Do you want your key?', script, { dictionary })).text).toBe(
+    '¿Quiere su llave?',
+  );
 });
 
 test('a name that the model translates is hidden from it', async () => {

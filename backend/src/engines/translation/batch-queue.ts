@@ -1,18 +1,16 @@
 import type { Search } from './search';
 
-export interface Queued {
-  search: Search;
-  ids: number[];
-}
-
 /** Source pieces in one batch. More would hardly raise throughput, and would keep a typed sentence waiting for a worker. */
-const BATCH_PIECES: Record<Search, number> = { greedy: 320, beam: 40 };
+const BATCH_PIECES = 240;
 
 /** About what one source piece costs. A request is due when it would be done if it had a worker to itself. */
 const MS_PER_PIECE = 2;
 
+/** A typed sentence would wait for all of its batch, so it shares none with work that is due this much later. */
+const DUE_TOGETHER_MS = 500;
+
 /** Sentences in order of when their requests are due: short requests go first, yet a long one is never put off for ever. */
-export class BatchQueue<Item extends Queued> {
+export class BatchQueue<Item extends Search> {
   private entries: { item: Item; due: number }[] = [];
 
   get size(): number {
@@ -22,7 +20,9 @@ export class BatchQueue<Item extends Queued> {
   add(request: Item[], now: number): void {
     const due = now + MS_PER_PIECE * piecesIn(request);
     // Sentences of like length end together, which keeps a batch full to its last step.
-    const added = request.toSorted((a, b) => b.ids.length - a.ids.length).map((item) => ({ item, due }));
+    const added = request
+      .toSorted((a, b) => b.source.ids.length - a.source.ids.length)
+      .map((item) => ({ item, due }));
     this.entries.splice(this.entries.findLastIndex((entry) => entry.due <= due) + 1, 0, ...added);
   }
 
@@ -33,20 +33,25 @@ export class BatchQueue<Item extends Queued> {
 
   /** The next batch, leaving a like share for each of the other `freeWorkers`. */
   take(freeWorkers: number): Item[] {
-    const search = this.entries[0]?.item.search;
-    const alike = this.entries.map(({ item }) => item).filter((item) => item.search === search);
-    let room = Math.min(BATCH_PIECES[search], piecesIn(alike) / freeWorkers);
+    const [first] = this.entries;
+    if (!first) return [];
+    const alike = this.entries
+      .filter(({ due }) => due <= first.due + DUE_TOGETHER_MS)
+      .map(({ item }) => item);
+    let room = Math.min(BATCH_PIECES, piecesIn(alike) / freeWorkers);
     const batch: Item[] = [];
     for (const item of alike) {
       if (room <= 0) break;
       batch.push(item);
-      room -= item.ids.length;
+      room -= piecesIn([item]);
     }
     this.remove(batch);
-    return batch;
+    // The first to end then stand last, and leave without moving the others' rows.
+    return batch.sort((a, b) => a.width - b.width || b.source.ids.length - a.source.ids.length);
   }
 }
 
-function piecesIn(items: Queued[]): number {
-  return items.reduce((sum, { ids }) => sum + ids.length, 0);
+/** A sentence is read once however wide its search, and reading is over half of the work. */
+function piecesIn(items: Search[]): number {
+  return items.reduce((sum, { source, width }) => sum + (source.ids.length * (1 + width)) / 2, 0);
 }

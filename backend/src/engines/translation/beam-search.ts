@@ -1,7 +1,5 @@
-import type { Network } from './network';
-import { highest, roomFor, type SearchResult, type Written } from './search';
-
-const BEAM_WIDTH = 5;
+import type { Network, NextPiece } from './network';
+import { roomFor, type Search, type SearchResult, type Written } from './search';
 
 interface Hypothesis extends Written {
   logProbability: number;
@@ -9,60 +7,66 @@ interface Hypothesis extends Written {
   row: number;
 }
 
+/** Runs searches of any widths as one batch, so that each step reads the weights once. What has ended leaves it. */
 export async function beamSearch(
   network: Network,
-  sources: number[][],
+  searches: Search[],
   cancelled: () => boolean,
 ): Promise<SearchResult> {
-  const results: SearchResult = [];
-  for (const source of sources) if (!cancelled()) results.push(await searchOne(network, source, cancelled));
-  return results;
+  const decoding = await network.begin(searches.map(({ source }) => source));
+  const beams = searches.map((search, row) => new Beam(search, row, network.end));
+  let live = beams.flatMap((beam) => beam.live);
+
+  while (live.length && !cancelled()) {
+    const next = await decoding.likeliest(
+      live.map(({ ids }) => ids.at(-1) ?? network.start),
+      Math.max(...beams.map((beam) => beam.width)),
+    );
+    live.forEach((hypothesis, row) => (hypothesis.row = row));
+    live = beams.flatMap((beam) => beam.grow(next));
+    if (live.length !== next.length || live.some(({ row }, index) => row !== index))
+      decoding.keep(live.map(({ row }) => row));
+  }
+  return beams.map((beam) => beam.bestFirst());
 }
 
-/** The beam narrows as its hypotheses finish, so the likeliest is always followed to its end. */
-async function searchOne(network: Network, source: number[], cancelled: () => boolean): Promise<Written[]> {
-  const decoding = await network.begin([source]);
-  const finished: Hypothesis[] = [];
-  let live: Hypothesis[] = [{ ids: [], finished: false, logProbability: 0, row: 0 }];
+class Beam {
+  live: Hypothesis[];
+  private readonly ended: Hypothesis[] = [];
 
-  while (live.length && live[0].ids.length < roomFor(source) && !cancelled()) {
-    const width = BEAM_WIDTH - finished.length;
-    const logits = await decoding.logits(live.map(({ ids }) => ids.at(-1) ?? network.start));
-    const grown = live
-      .flatMap((hypothesis, row) => continuations({ ...hypothesis, row }, logits[row], width, network.end))
+  constructor(
+    private readonly search: Search,
+    row: number,
+    private readonly end: number,
+  ) {
+    this.live = [{ ids: [], finished: false, logProbability: 0, row }];
+  }
+
+  /** It narrows as its hypotheses end, so the likeliest is always followed to its end. */
+  get width(): number {
+    return this.search.width - this.ended.length;
+  }
+
+  /** Takes each row's likeliest pieces, and gives the hypotheses that go on. */
+  grow(next: NextPiece[][]): Hypothesis[] {
+    const grown = this.live
+      .flatMap(({ ids, logProbability, row }) =>
+        next[row].slice(0, this.width).map((piece) => ({
+          ids: piece.id === this.end ? ids : [...ids, piece.id],
+          finished: piece.id === this.end,
+          logProbability: logProbability + piece.logProbability,
+          row,
+        })),
+      )
       .sort((a, b) => b.logProbability - a.logProbability)
-      .slice(0, width);
-    finished.push(...grown.filter((hypothesis) => hypothesis.finished));
-    live = grown.filter((hypothesis) => !hypothesis.finished);
-    decoding.keep(live.map(({ row }) => row));
+      .slice(0, this.width);
+    this.live = grown.filter(({ ids, finished }) => !finished && ids.length < roomFor(this.search.source));
+    this.ended.push(...grown.filter((hypothesis) => !this.live.includes(hypothesis)));
+    return this.live;
   }
 
-  const perPiece = ({ logProbability, ids }: Hypothesis): number => logProbability / (ids.length + 1);
-  return [...finished.sort((a, b) => perPiece(b) - perPiece(a)), ...live];
-}
-
-function continuations(
-  { ids, logProbability, row }: Hypothesis,
-  logits: Float32Array,
-  count: number,
-  end: number,
-): Hypothesis[] {
-  const likeliest = highest(logits, count);
-  const total = logSumExp(logits, logits[likeliest[0]]);
-  return likeliest.map((id) => ({
-    ids: id === end ? ids : [...ids, id],
-    finished: id === end,
-    logProbability: logProbability + logits[id] - total,
-    row,
-  }));
-}
-
-function logSumExp(values: Float32Array, largest: number): number {
-  // Below this a piece is 160,000 times less likely than the best, and most are: skipping them saves their exp().
-  const negligible = largest - 12;
-  let sum = 0;
-  for (let index = 0; index < values.length; index++) {
-    if (values[index] > negligible) sum += Math.exp(values[index] - largest);
+  bestFirst(): Written[] {
+    const perPiece = ({ logProbability, ids }: Hypothesis): number => logProbability / (ids.length + 1);
+    return this.ended.sort((a, b) => Number(b.finished) - Number(a.finished) || perPiece(b) - perPiece(a));
   }
-  return largest + Math.log(sum);
 }

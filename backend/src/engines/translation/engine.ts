@@ -1,15 +1,12 @@
 import type { EngineHealth, Formality, Language, SpanishRegion } from '@lorito/contract';
 
-/** A source word as it is written, and the translation wanted for it. A lemma will do. */
+/** Source words as they are written, and the translation wanted for them. */
 export interface Hint {
   term: string;
   meaning: string;
-  /** Only a help with a rare word: a model that knows a synonym may use that. */
-  optional?: boolean;
+  /** Other forms of the meaning, any of which will do. */
+  wordings?: string[];
 }
-
-/** As many as the model is trained to take. */
-export const MAX_HINTS = 3;
 
 export interface Sentence {
   /** One clean sentence that `fits`: Latin-1, € and placeholders only, and not all in capitals. */

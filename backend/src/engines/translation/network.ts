@@ -1,18 +1,23 @@
+import type { Source } from './search';
+
 /** What a search needs of a translation model. */
-export interface Network {
+export interface Network<Read extends Source = Source> {
   /** The id that a translation grows from. */
   start: number;
   /** The id that ends one. */
   end: number;
-  begin(sources: number[][]): Promise<Decoding>;
+  begin(sources: Read[]): Promise<Decoding>;
+}
+
+export interface NextPiece {
+  id: number;
+  logProbability: number;
 }
 
 /** Rows of translations that are being written together, a piece at a time. */
 export interface Decoding {
-  /** Appends one piece to each row, and gives each row's likeliest next piece. */
-  best(ids: number[]): Promise<number[]>;
-  /** Appends one piece to each row, and gives each row's score for every next piece. */
-  logits(ids: number[]): Promise<Float32Array[]>;
+  /** Appends one piece to each row, and gives each row's `count` likeliest next pieces. */
+  likeliest(ids: number[], count: number): Promise<NextPiece[][]>;
   /** Drops, repeats or reorders rows. */
   keep(rows: number[]): void;
 }

@@ -3,12 +3,12 @@ import { backendPath } from '../../paths';
 import { WorkerPool } from '../workers/worker-pool';
 import type { Candidate, Sentence, TranslationEngine } from './engine';
 import { Scheduler } from './scheduler';
-import type { Search, SearchJob, SearchResult } from './search';
+import type { Search, SearchResult, Source } from './search';
 
-/** Turns sentences into a model's piece ids, and the ids that it writes into text. */
+/** Turns sentences into what a model reads, and the ids that it writes into text. */
 export interface Pieces {
   fits(text: string): boolean;
-  sourceIds(sentence: Sentence): number[];
+  source(sentence: Sentence): Source;
   text(ids: number[], source: Sentence): string;
 }
 
@@ -29,6 +29,7 @@ export interface EngineOptions {
 }
 
 const BATCH_TIMEOUT_MS = 30_000;
+const BEAM_WIDTH = 5;
 
 /** Runs a model on worker threads. Resolves once `trial` has, and leaves nothing running if that rejects. */
 export async function startPooledEngine(
@@ -36,7 +37,10 @@ export async function startPooledEngine(
   { folder, workers, maxWaiting, log }: EngineOptions,
   trial: (engine: TranslationEngine) => Promise<void>,
 ): Promise<TranslationEngine> {
-  const pool = await WorkerPool.start<SearchJob, SearchResult>({
+  const loading = loadPieces(folder);
+  // Its failure is thrown below, once there is a pool to close.
+  loading.catch(() => {});
+  const pool = await WorkerPool.start<Search[], SearchResult>({
     name: 'translation',
     file: backendPath('dist', worker),
     setup: folder,
@@ -45,7 +49,7 @@ export async function startPooledEngine(
     log,
   });
   try {
-    const engine = createEngine(name, pool, new Scheduler(pool, maxWaiting), await loadPieces(folder));
+    const engine = createEngine(name, pool, new Scheduler(pool, maxWaiting), await loading);
     await trial(engine);
     return engine;
   } catch (error) {
@@ -56,13 +60,13 @@ export async function startPooledEngine(
 
 function createEngine(
   name: string,
-  pool: WorkerPool<SearchJob, SearchResult>,
+  pool: WorkerPool<Search[], SearchResult>,
   scheduler: Scheduler,
   pieces: Pieces,
 ): TranslationEngine {
-  async function run(search: Search, sentences: Sentence[], signal?: AbortSignal): Promise<Candidate[][]> {
+  async function run(width: number, sentences: Sentence[], signal?: AbortSignal): Promise<Candidate[][]> {
     const results = await scheduler.run(
-      { search, sources: sentences.map((sentence) => pieces.sourceIds(sentence)) },
+      sentences.map((sentence) => ({ source: pieces.source(sentence), width })),
       signal,
     );
     return results.map((written, index) =>
@@ -74,8 +78,8 @@ function createEngine(
     health: () => ({ name, ready: pool.ready }),
     waiting: () => scheduler.waiting,
     fits: (text) => pieces.fits(text),
-    translate: async (sentences, signal) => (await run('greedy', sentences, signal)).flat(),
-    alternatives: (sentences, signal) => run('beam', sentences, signal),
+    translate: async (sentences, signal) => (await run(1, sentences, signal)).flat(),
+    alternatives: (sentences, signal) => run(BEAM_WIDTH, sentences, signal),
     close: () => pool.close(),
   };
 }

@@ -1,9 +1,9 @@
 import { Refusal } from '../../refusal';
 import type { Turn, WorkerPool } from '../workers/worker-pool';
-import { BatchQueue, type Queued } from './batch-queue';
-import type { SearchJob, SearchResult, Written } from './search';
+import { BatchQueue } from './batch-queue';
+import type { Search, SearchResult, Written } from './search';
 
-interface Task extends Queued {
+interface Task extends Search {
   resolve(translations: Written[]): void;
   reject(reason: unknown): void;
   abandoned?: boolean;
@@ -17,7 +17,7 @@ export class Scheduler {
   private awaitingWorker = false;
 
   constructor(
-    private readonly pool: WorkerPool<SearchJob, SearchResult>,
+    private readonly pool: WorkerPool<Search[], SearchResult>,
     private readonly maxWaiting: number,
   ) {}
 
@@ -25,15 +25,15 @@ export class Scheduler {
     return this.queue.size;
   }
 
-  async run({ search, sources }: SearchJob, signal?: AbortSignal): Promise<SearchResult> {
+  async run(searches: Search[], signal?: AbortSignal): Promise<SearchResult> {
     signal?.throwIfAborted();
-    if (!sources.length) return [];
+    if (!searches.length) return [];
     if (this.queue.size >= this.maxWaiting)
       throw new Refusal('busy', 'Too many sentences are waiting to be translated. Try again in a moment.');
 
     const tasks: Task[] = [];
-    const results = sources.map(
-      (ids) => new Promise<Written[]>((resolve, reject) => tasks.push({ search, ids, resolve, reject })),
+    const results = searches.map(
+      (search) => new Promise<Written[]>((resolve, reject) => tasks.push({ ...search, resolve, reject })),
     );
     const onAbort = (): void => tasks.forEach((task) => task.reject(signal?.reason));
     signal?.addEventListener('abort', onAbort);
@@ -65,7 +65,7 @@ export class Scheduler {
       .catch((noWorker: unknown) => this.runNextBatch(() => Promise.reject(noWorker)));
   }
 
-  private async runNextBatch(turn: Turn<SearchJob, SearchResult>): Promise<void> {
+  private async runNextBatch(turn: Turn<Search[], SearchResult>): Promise<void> {
     const batch = this.queue.take(this.pool.idleWorkers + 1);
     this.awaitingWorker = false;
     this.askForWorker();
@@ -79,7 +79,7 @@ export class Scheduler {
     }
     try {
       const results = await turn(
-        { search: batch[0].search, sources: batch.map(({ ids }) => ids) },
+        batch.map(({ source, width }) => ({ source, width })),
         unwanted.signal,
       );
       batch.forEach((task, index) => task.resolve(results[index]));

@@ -1,10 +1,14 @@
 import { MAX_PIECES } from './control-ids';
 
-export type Search = 'greedy' | 'beam';
+/** A sentence as a model reads it. */
+export interface Source {
+  ids: number[];
+}
 
-export interface SearchJob {
-  search: Search;
-  sources: number[][];
+export interface Search {
+  source: Source;
+  /** How many translations to follow. With 1, the likeliest piece is taken at every step. */
+  width: number;
 }
 
 export interface Written {
@@ -12,24 +16,12 @@ export interface Written {
   finished: boolean;
 }
 
-/** For each source, its translations, best first. */
+/** For each search, its translations, best first. */
 export type SearchResult = Written[][];
 
 /** No sound translation is longer than this, so a loop is stopped here. */
-export function roomFor(source: number[]): number {
-  return Math.min(MAX_PIECES, 2 * source.length + 10);
-}
-
-/** The indices of the `count` highest values, highest first. */
-export function highest(values: Float32Array, count: number): number[] {
-  let top: number[] = [];
-  let bar = -Infinity;
-  for (let index = 0; index < values.length; index++) {
-    if (values[index] <= bar) continue;
-    top = [...top, index].sort((a, b) => values[b] - values[a]).slice(0, count);
-    if (top.length === count) bar = values[top[count - 1]];
-  }
-  return top;
+export function roomFor({ ids }: Source): number {
+  return Math.min(MAX_PIECES, 2 * ids.length + 10);
 }
 
 /** Leaves room for a translation half as long again. */

@@ -1,16 +1,36 @@
 import { Tensor } from 'onnxruntime-node';
 
-export function rowOf(tensor: Tensor, row: number): Float32Array {
+export function rowOf<Row extends Float32Array | Int32Array = Float32Array>(
+  tensor: Tensor,
+  row: number,
+): Row {
   const size = tensor.size / tensor.dims[0];
-  return (tensor.data as Float32Array).subarray(row * size, (row + 1) * size);
+  return (tensor.data as Row).subarray(row * size, (row + 1) * size) as Row;
 }
 
 /** Replaces each tensor, of whatever type of number, with these rows of it. */
 export function keepRows(tensors: Record<string, Tensor>, rows: number[]): void {
   for (const [name, tensor] of Object.entries(tensors)) {
     const size = tensor.size / tensor.dims[0];
-    const data = new (tensor.data.constructor as Float32ArrayConstructor)(rows.length * size);
-    rows.forEach((row, index) => data.set(rowOf(tensor, row), index * size));
+    const old = tensor.data as Float32Array;
+    // New memory is slow to touch, so the old is used where it is enough.
+    const inPlace = rows.length <= tensor.dims[0];
+    const data = inPlace
+      ? old.subarray(0, rows.length * size)
+      : new (old.constructor as Float32ArrayConstructor)(rows.length * size);
+    const isOverwritten = (row: number, index: number): boolean =>
+      inPlace && row < index && rows[row] !== row;
+    rows
+      .map((row, index) => (isOverwritten(row, index) ? rowOf(tensor, row).slice() : rowOf(tensor, row)))
+      .forEach((values, index) => {
+        if (!inPlace || rows[index] !== index) data.set(values, index * size);
+      });
     tensors[name] = new Tensor(tensor.type, data, [rows.length, ...tensor.dims.slice(1)]);
   }
+}
+
+/** Cuts `values` into runs of `length`, and writes them `stride` apart. */
+export function spread(values: Float32Array, length: number, into: Float32Array, stride: number): void {
+  for (let run = 0; run * length < values.length; run++)
+    into.set(values.subarray(run * length, (run + 1) * length), run * stride);
 }

@@ -3,6 +3,7 @@ import { isCode } from '../protect/codes';
 import { findNames, isHeading } from '../protect/names';
 import { placeholdersIn } from '../protect/placeholders';
 import { LOWER, startsUpper, UPPER, wordsOf, type Span } from '../words';
+import { translatesPhrase } from './gaps';
 import type { Reading } from './reading';
 
 const LONG_NAME = new RegExp(`(?<=[${LOWER},] )[${UPPER}][${LOWER}]+(?: [${UPPER}][${LOWER}]+)+`, 'g');
@@ -23,7 +24,12 @@ export function checkCopies(source: Reading, translation: Reading): Warning[] {
     ...spansToCopy(source).map(({ start, end }) => source.text.slice(start, end)),
     ...placeholdersIn(source.text),
   ];
-  const lost = wanted.filter((copy) => !spaced(translation.text).includes(spaced(copy)));
+  // A few people have a name in each language, as Christopher Columbus does.
+  const lost = wanted.filter(
+    (copy) =>
+      !spaced(translation.text).includes(spaced(copy)) &&
+      !(copy.includes(' ') && translatesPhrase(copy, translation)),
+  );
   return (lost.length > 0 ? lost : vanishedNames(source, translation)).map((excerpt) => ({
     kind: 'incomplete',
     excerpt,
@@ -48,5 +54,12 @@ function vanishedNames(source: Reading, translation: Reading): string[] {
   const renamed = wordsOf(translation.text)
     .slice(1)
     .some((word) => word.length > 1 && startsUpper(word) && !ours.has(stem(word)));
-  return renamed ? [] : names.filter((name) => !wordsOf(name).some((word) => theirs.has(stem(word))));
+  return renamed
+    ? []
+    : names.filter(
+        (name) =>
+          ![name, ...wordsOf(name)].some(
+            (part) => theirs.has(stem(part)) || translatesPhrase(part, translation),
+          ),
+      );
 }

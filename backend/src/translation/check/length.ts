@@ -1,12 +1,12 @@
-import type { Language, Warning } from '@lorito/contract';
-import { splitClauses } from '../split/clauses';
-import { wordSet } from '../words';
+import type { Warning } from '@lorito/contract';
+import { SMALL_WORDS, widestGap } from './gaps';
 import { excerptFrom, type Reading } from './reading';
 
-/** In standard deviations. A translation that also has fewer clauses is doubted sooner. */
-const TOO_SHORT = -3.4;
-const TOO_SHORT_WITH_FEWER_CLAUSES = -1.7;
+/** In standard deviations of length. */
+const TOO_SHORT = 4.1;
 const TOO_LONG = 4;
+/** What other signs of a loss add to those. */
+const WORTH = { fewerClauses: 1, surprise: 0.3 };
 /** The variance of the log of a sound translation's length ratio: a floor, and a part that falls with bulk. */
 const VARIANCE = { floor: 0.005, overBulk: 1.3 };
 /** How much bulkier Spanish is than English that says the same. */
@@ -14,13 +14,6 @@ const SPANISH_BULK = 1.08;
 /** A word counts for this much on top of its letters. */
 const WORD_BULK = 5;
 const SMALL_WORD_BULK = 3;
-
-/** Words that one language needs where the other often has an ending, or nothing. */
-const SMALL_WORDS: Record<Language, Set<string>> = {
-  en: wordSet(`i you he she it we they i'm i'll i've i'd you're you'll you've he's she's it's we're we'll they're that's there there's
-    the a an of to do does did will would have has had been be is are am was were up out on off over that one get got going`),
-  es: wordSet('el la los las un una de del a al que se me te le lo nos les en por para es esta ha han he'),
-};
 
 const CLAUSE_MARK =
   /[,;:.?!] |\(| - | (?:and|but|or|so|because|y|e|pero|sino|o|u|ni|porque) (?!medi[oa]\b|a half)/g;
@@ -50,13 +43,14 @@ function countClauseMarks({ text, quantities }: Reading): number {
   ).length;
 }
 
-/** Finds a translation too short to hold all of its source. */
+/** Finds a translation that is too short to hold all of its source, and quotes the words that it seems to lack. */
 export function checkCompleteness(source: Reading, translation: Reading): Warning[] {
+  const shortness = -deviation(source, translation);
+  if (shortness < 1) return [];
   const [ours, theirs] = [source, translation].map(countClauseMarks);
-  if (deviation(source, translation) > (theirs < ours ? TOO_SHORT_WITH_FEWER_CLAUSES : TOO_SHORT)) return [];
-  // A model most often stops early.
-  const last = splitClauses(source.text).findLast(({ kept }) => !kept)?.text ?? source.text;
-  return [{ kind: 'incomplete', excerpt: excerptFrom(source, source.text.lastIndexOf(last)) }];
+  const gap = widestGap(source, translation);
+  const doubt = shortness + WORTH.fewerClauses * Number(theirs < ours) + WORTH.surprise * gap.surprise;
+  return doubt > TOO_SHORT ? [{ kind: 'incomplete', excerpt: excerptFrom(source, gap.start) }] : [];
 }
 
 export function isFarTooLong(source: Reading, translation: Reading): boolean {

@@ -35,7 +35,7 @@ export const IDLE = patterns(
   not_(?:only|just) why_don't (?:don't|wouldn't)_mind can't_wait if_not nothing_but no_(?:more|longer|later|less|fewer)_than`,
   `(?<=¿|,_)no\\? no\\.?_?\\d o_no sin_(?:dudas?|lugar_a|vida|querer|parar|cesar|falta|importar|peligro|problemas?|compromiso)
   no_(?:solo|solamente|mas|importa|hay_de_que|dudes?|pasa_nada|tanto|me_digas?|vaya_a|(?:tard|dej|par)[a-z]{1,4}_(?:de|en))
-  (?:de|que|por|la|antes_de_[a-z]{2,15})_nada que_jamas (?<=(?:mas|mejor|peor)_(?:[a-z]{1,15}_)?)que_(?:nunca|nadie|ningun[oa]?) no_(?:es|son)_mas_que nada_mas (?:si|como)_no(?=[,.!]|$) hasta_que_no a_no_ser por_que_no (?:que|como)_(?:nunca|nadie)(?=[,.!]|$)`,
+  (?:de|que|por|la|antes_de_[a-z]{2,15})_nada que_jamas (?<=\\bque_(?:he|has?|hemos|han|haya)_[a-z]{3,12}_)(?:nunca|jamas) nada_menos (?<=(?:mas|mejor|peor)_(?:[a-z]{1,15}_)?)que_(?:nunca|nadie|ningun[oa]?) no_(?:es|son)_mas_que nada_mas (?:si|como)_no(?=[,.!]|$) hasta_que_no a_no_ser por_que_no (?:que|como)_(?:nunca|nadie)(?=[,.!]|$)`,
 );
 
 /**
@@ -51,8 +51,8 @@ export const IMPLIED = [
     i(?:mpos|mpac|mprob|mpre[dv]|leg|rre|nval|nco[rmn]|nsuf|nad|nac|ncap|nex|nvis|nap|nef|nde[fs]|nev|nneces|nutil|njust|nseg|nus|nes[tp]|nalam|ndol|ncier|nmov|limit|nofen|nolv|nfel)[a-z]*`,
   ),
   patterns(
-    'unless except instead rather_than other_than otherwise',
-    'a_menos salvo excepto en_lugar contrario',
+    'unless except instead rather_than other_than otherwise against',
+    'a_menos salvo excepto en_lugar contrario contra',
   ),
   patterns(
     'lack[a-z]* miss(?:e[ds]|ing) fail(?:s|ed|ing|ure)? absen[a-z]+ zero (?:sold|r[au]n|running|runs)_out',
@@ -75,10 +75,14 @@ export const SAID_NEGATIVELY: Record<Language, Patterns[]> = {
     patterns('only just', 'mas_que sino'),
     patterns('(?:keep|stay)_(?:off|out|away|clear) kept|keeps?_[a-z]+_(?:from|awake|up)', 'no prohibid[oa]'),
     patterns('down dead broken out off', 'no_(?:funciona[n]?|sirve[n]?|prende|enciende|hay)'),
+    patterns('make_sure remember', 'no_(?:se_|te_)?olvide[sn]?'),
+    patterns('different distinct', 'no_(?:[a-z]+_){1,2}(?:lo_mismo|igual(?:es)?)'),
     patterns('yet_to still', '(?:aun|todavia)_no sigue_sin'),
   ],
   es: [
     patterns("[a-z]+n't_(?:care|matter)", 'da_(?:igual|lo_mismo)'),
+    patterns('nothing no nobody', 'vaci[oa]s?'),
+    patterns('not_until', 'solo recien'),
     patterns('no_longer anymore', 'dej[a-z]+_de'),
     patterns("(?:don't|not)_forget", 'recuerd[ae]n? acuerd[ae][st]e'),
   ],

@@ -11,7 +11,8 @@ import {
 } from './negation-words';
 import { excerptFrom, type Reading } from './reading';
 
-const CLAUSE_BREAK = /[;:.!?]|\b(?:and|but|because|y|pero|porque|asi que|cuando)\b/;
+/** What follows a phrase with "sin" and a comma is outside it. */
+const CLAUSE_BREAK = /[;:.!?]|^sin [^,]+,(?! ni )|\b(?:and|but|because|y|pero|porque|asi que|cuando)\b/;
 
 interface Negations {
   language: Language;
@@ -61,12 +62,12 @@ function negationsIn({ text, language }: Reading): Negations {
     places: leading.map(({ index }) => index),
     optional: count(IDLE) + joining.length,
     answersNo: negating !== meant,
-    stranded: leading.some(({ 0: word, index }) => isStranded(word, folded.slice(0, index))),
+    stranded: leading.some(({ index }) => isStranded(folded.slice(0, index), folded.slice(index))),
     count,
   };
 }
 
 /** After their verb, "nada", "ni" and "ningún" need a "no" or a "sin" before it. */
-function isStranded(negator: string, before: string): boolean {
-  return /^n(?:ada|i)/.test(negator) && !BEFORE_VERB.test(before) && !/\b(?:no|sin) /.test(before);
+function isStranded(before: string, rest: string): boolean {
+  return /^n(?:ada|i)(?! siquiera)/.test(rest) && !BEFORE_VERB.test(before) && !/\b(?:no|sin) /.test(before);
 }

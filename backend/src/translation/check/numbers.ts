@@ -39,7 +39,19 @@ export function matchNumbers(source: Reading, translation: Reading): NumberMatch
   takeSpelledOut(theirs, ours, translation, source);
   takePairs(ours, theirs, sameWeeks);
   pairs.push(...takePairs(ours, theirs, (a, b) => isFirm(a) !== isFirm(b) && sameValue(a, b)));
-  return { pairs, missing: [...ours].filter(isFirm), invented: [...theirs].filter(isFirm) };
+  return {
+    pairs,
+    missing: unexplained(ours, source, translation),
+    invented: unexplained(theirs, translation, source),
+  };
+}
+
+/** A number word in a name, such as "Six Flags", is rightly copied. */
+function unexplained(left: Set<Quantity>, own: Reading, other: Reading): Quantity[] {
+  return [...left].filter((quantity) => {
+    const name = /^\p{Lu}\p{Ll}+ (?:de )?\p{Lu}\p{Ll}+/u.exec(own.text.slice(quantity.start))?.[0];
+    return isFirm(quantity) && !(name && other.text.includes(name));
+  });
 }
 
 function takePairs(ours: Set<Quantity>, theirs: Set<Quantity>, fits: Fit): [Quantity, Quantity][] {

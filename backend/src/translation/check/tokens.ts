@@ -16,12 +16,12 @@ const TOKEN = new RegExp(`(${COMPOUND})|${NUMERAL.source}|[a-zµ]+(?:'[a-z]+)?|[
 /** Set phrases in which a number, a period or a "no" is not meant as one. */
 const FIGURATIVE: Record<Language, RegExp> = {
   en: new RegExp(
-    `\\b${anyOf('at_once once_(?:again|more|upon) thanks_a_million good_(?:morning|afternoon|evening|night) 24/7 right_(?:now|away|here|there)')}\\b`,
+    `\\b${anyOf('at_once once_(?:again|more|upon) thanks_a_million good_(?:morning|afternoon|evening|night) 24/7 24_hours_a_day,?_(?:7|seven)_days_a_week right_(?:now|away|here|there)')}\\b`,
     'g',
   ),
   es: new RegExp(
     `\\b${anyOf(`sin_embargo no_obstante mil_(?:gracias|disculpas) un_millon_de_gracias buen[oa]s_(?:dias|tardes|noches)
-      (?:tal|otra|cada|a_la|alguna|en|de_una)_vez a_veces hoy_en_dia (?<=de_([a-z]{3,9})_)en_\\1`)}\\b`,
+      (?:tal|otra|cada|a_la|alguna|en|de_una)_vez a_veces hoy_en_dia 24_horas_(?:del|al)_dia,?_(?:los_)?(?:7|siete)_dias_(?:de|a)_la_semana 24/7 (?<=de_([a-z]{3,9})_)en_\\1`)}\\b`,
     'g',
   ),
 };

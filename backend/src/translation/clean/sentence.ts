@@ -7,6 +7,8 @@ import { respell } from './spelling';
 
 const CRAMPED_PAUSE = new RegExp(`(?<=[${LETTER}][,;])(?=[${LETTER}¿¡])`, 'g');
 const BACKTICK_APOSTROPHE = new RegExp(`(?<=[${LETTER}])\`(?=[${LETTER}])`, 'g');
+/** The model has seen few single quotes, and takes them for apostrophes. */
+const SINGLE_QUOTED = /(?<=^|[ (])'([^' ][^']{0,60})(?<! )'(?=$|[ .,;:!?)])/g;
 
 /** A sentence as a careful writer would have typed it, which is what the model translates best. */
 export function cleanSentence(sentence: string, language: Language): string {
@@ -22,6 +24,7 @@ export function tidyPunctuation(sentence: string): string {
     .replace(/([!?¡¿,])\1+/g, '$1')
     .replace(/ (?=[,;!?]|\.$)|(?<=[¿¡]) /g, '')
     .replace(CRAMPED_PAUSE, ' ')
+    .replace(SINGLE_QUOTED, '"$1"')
     .replace(BACKTICK_APOSTROPHE, "'")
     .trim();
 }

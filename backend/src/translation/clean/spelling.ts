@@ -12,10 +12,13 @@ function patternFor(language: Language): RegExp {
 }
 
 const TYPED: Record<Language, RegExp> = { en: patternFor('en'), es: patternFor('es') };
+/** A prescription's "c/8 h". On a receipt, "c/10" is "with 10". */
+const EVERY = /\bc\/ ?(?=\d\d? ?(?:h|hs|hrs?|horas)\b)/gi;
 const DRAWN_OUT = new RegExp(`([${LOWER}])\\1{2,}`, 'g');
 
 /** Writes out shorthand, and puts back accents and apostrophes where only one word can be meant. */
-export function respell(sentence: string, language: Language): string {
+export function respell(written: string, language: Language): string {
+  const sentence = written.replace(EVERY, 'cada ');
   return sentence.replace(TYPED[language], (typed, start: number) => {
     const lower = typed.toLowerCase();
     const meant = meaningOf(lower, language);

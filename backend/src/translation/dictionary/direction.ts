@@ -52,12 +52,6 @@ export class Direction {
     return this.language === 'en' ? inflectSpanish(translation, 'noun')[0] : englishPlural(translation);
   }
 
-  soleMeaning(word: string, region: SpanishRegion): string | undefined {
-    const uses = this.index.readingsOf(plainSpelling(word)).flatMap((reading) => this.index.usesOf(reading));
-    const [meaning, ...others] = new Set(uses.map((use) => use.meaning));
-    return meaning && others.length === 0 ? this.wordFor(meaning, region) : undefined;
-  }
-
   knows(word: string): boolean {
     return this.index.readingsOf(plainSpelling(word)).length > 0;
   }

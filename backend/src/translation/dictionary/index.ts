@@ -15,8 +15,6 @@ export interface Dictionary {
    * are forgiven. Punctuation, articles and other inflection are not, since the translation would lose them.
    */
   answer(text: string, language: Language, region: SpanishRegion): string | undefined;
-  /** The headword that translates a word, in any form, which has only one meaning. */
-  soleMeaning(word: string, language: Language, region: SpanishRegion): string | undefined;
   /** Whether this is a headword or a form of one, in any case, with or without its accents. */
   knows(word: string, language: Language): boolean;
   /** The lower-case words that this could be, likeliest first: itself, or itself with its accents put back. */
@@ -33,7 +31,6 @@ export function loadDictionary(folder: string): Dictionary {
   return {
     lookUp: (text, language) => from[language].lookUp(text),
     answer: (text, language, region) => from[language].answer(text, region),
-    soleMeaning: (word, language, region) => from[language].soleMeaning(word, region),
     knows: (word, language) => from[language].knows(word),
     spellings: (word, language) => from[language].spellings(word),
   };

@@ -1,10 +1,11 @@
-import type { Language, SpanishRegion } from '@lorito/contract';
-import { type Hint, MAX_HINTS } from '../../engines/translation/engine';
+import { otherLanguage, type Language, type SpanishRegion } from '@lorito/contract';
+import type { Hint } from '../../engines/translation/engine';
 import type { Span } from '../words';
 import { forRegion, inflects, type Phrase } from './entries';
 import { formsOf } from './forms';
 import type { PhraseIndex } from './phrase-index';
 import { isSpellingOf, keyOf } from './spelling';
+import { wordingsOf } from './wordings';
 
 export interface HintOptions {
   source: Language;
@@ -19,6 +20,7 @@ interface Match extends Span {
   phrase: Phrase;
 }
 
+const MAX_HINTS = 3;
 const WORD = /[\p{L}\p{M}\p{N}]+(?:['’][\p{L}\p{M}]+)*/gu;
 /** A term's words are parted by spaces and hyphens alone, so that none straddles two clauses. */
 const UNBROKEN = /^[\p{L}\p{M}\p{N}\s'’-]+$/u;
@@ -44,7 +46,13 @@ export function findHints(index: PhraseIndex, sentence: string, { source, region
       .map(({ phrase }) => phrase);
     const term = sentence.slice(start, end);
     if (!hints.some((hint) => hint.term === term)) {
-      hints.push({ term, meaning: meaningOf(forRegion(senses, region), region) });
+      const phrase = forRegion(senses, region);
+      const meaning = meaningOf(phrase, region);
+      hints.push({
+        term,
+        meaning,
+        ...(inflects(phrase) && { wordings: wordingsOf(meaning, otherLanguage(source)) }),
+      });
     }
     matches = matches.filter((match) => match.end <= start || match.start >= end);
   }

@@ -69,7 +69,7 @@ export const LOOSE_NUMBERS: Record<Language, Map<string, number[]>> = {
     [
       ...series(
         `oh/o/no/nil/freezing first/a/an/once/single/per/each/every/another second/both/couple/pair/double/twin/either/other
-        third/triple fourth fifth sixth seventh eighth ninth tenth/decade eleventh twelfth/noon/midnight thirteenth
+        third/triple/triad/trio fourth/quadruple fifth sixth seventh eighth ninth tenth/decade eleventh twelfth/noon/midnight thirteenth
         fourteenth fifteenth sixteenth seventeenth eighteenth nineteenth`,
         0,
       ),
@@ -90,7 +90,7 @@ export const LOOSE_NUMBERS: Record<Language, Map<string, number[]>> = {
   es: loose(
     'es',
     series(
-      `primer/primer@/sol@/unic@/otr@/cada/al segund@/amb@/par/pareja/doble tercer/tercer@/tercio/triple/trimestre cuarta quint@
+      `primer/primer@/sol@/unic@/otr@/cada/al segund@/amb@/par/pareja/doble tercer/tercer@/tercio/triple/trimestre/trio cuarta/cuadruple quint@
       sext@/semestre septim@ octav@ noven@ decim@/decena/decada undecim@ duodecim@/mediodia/medianoche`,
       1,
     ),

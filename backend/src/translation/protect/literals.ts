@@ -53,6 +53,8 @@ const RULES: Rule[] = [
   },
   // `Code` and {template} fields.
   { range: LITERAL, clue: /[`{]/, pattern: /(?<!\w)`[^`\n]{1,200}`|\$?\{\{?[\w.]{1,40}\}\}?/g },
+  // Initials such as "H&M".
+  { range: LITERAL, clue: /&/, pattern: /\b[A-Z]{1,3}&[A-Z]{1,3}\b/g },
   // Words that the model cannot spell.
   {
     range: LITERAL,

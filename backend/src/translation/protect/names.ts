@@ -1,4 +1,5 @@
 import { fold, type Language } from '@lorito/contract';
+import { phrasesInto } from '../../engines/translation/offers/phrase-table';
 import { COMMON_WORDS, GIVEN_NAMES, PROPER_WORDS, WORD_NAMES } from '../word-lists';
 import {
   anyOf,
@@ -32,16 +33,25 @@ const AFTER_KIND_OF_PLACE = endingIn(
 const BEFORE_KIND_OF_PLACE = new RegExp(
   `^(?!First|Second|Third|[A-Z][a-z]+th )(?:${NAME_WORD} ){1,3}(?=${whole(anyOf('Street St Avenue Ave Road Lane Hotel Motel Inn Restaurant Diner Pub'))})`,
 );
+/** Names of places that hold their own kind. */
+const SPANISH_PLACE = new RegExp(
+  `(?<=[${LOWER}] )${anyOf('Puerto Puerta Playa Plaza Punta Paseo Villa Cerro Calle Avenida Colonia')} (?:del? (?:l[ao]s? )?)?${NAME_WORD}(?: ${NAME_WORD})*`,
+  'g',
+);
 const AND_ANOTHER = /^ (?:and|y|e) ([A-ZÁ][a-zá-ú]+)/;
 /** Saints, monarchs and things named after people have a name in each language. */
 const AFTER_HONOUR = endingIn(
-  'saint st san santa santo king queen prince princess pope rey reina principe papa lake the el la los las del al',
+  'saint st san santa santo king queen prince princess pope rey reina principe papa lake casa costa cruz the el la los las del al',
 );
 /** What follows a person, and would not follow the word that they are named after. */
 const BEFORE_PERSONAL_VERB: Record<Language, RegExp> = {
   en: /^(?:'s |, | (?:(?:is|was) (?:my|our|his|her|your|here|\w+ing)|and i|said|says|told|asked|called|lives|works|wants|needs|likes|loves|knows|went|gave|bought|has|will|can|doesn't|didn't)\b)/,
   es: /^(?:, | (?:es|era|esta|y yo|dijo|dice|llamo|vive|trabaja|quiere|necesita|tiene|viene|llega|llego|va|fue|no|me|te|se|nos)\b)/,
 };
+/** Parts of a building, which notices give a capital. */
+const NO_PLACE = wordSet(
+  'reception security customs immigration arrivals departures admissions information gate terminal platform counter window desk room level',
+);
 const MONTHS_AND_DAYS = wordSet('april may june julio domingo summer autumn');
 const OPENING_VERBS = wordSet('will may mark grant chase rob sue bill dan dale sean leo tomas');
 const NO_SURNAME =
@@ -51,9 +61,16 @@ const NO_SURNAME =
 
 /** Where a sentence names people, streets and businesses. It errs towards finding none, since a name that is found is never translated. */
 export function findNames(sentence: string, language: Language): Span[] {
-  return [...sentence.matchAll(CAPITALISED_RUN)].flatMap(
+  const places = [...sentence.matchAll(SPANISH_PLACE)]
+    .filter(() => !isHeading(sentence))
+    .map(({ 0: name, index }) => ({ start: index, end: index + name.length }));
+  const others = [...sentence.matchAll(CAPITALISED_RUN)].flatMap(
     ({ 0: run, index }) => placeIn(run, sentence, index) ?? personIn(run, sentence, index, language) ?? [],
   );
+  return [
+    ...places,
+    ...others.filter(({ start, end }) => !places.some((place) => place.start < end && start < place.end)),
+  ];
 }
 
 /** Whether a name is due at this place, as after "Mrs." or "me llamo". */
@@ -63,10 +80,20 @@ export function followsIntroduction(sentence: string, start: number): boolean {
 
 function placeIn(run: string, sentence: string, start: number): Span | undefined {
   if (sentence[start - 1] !== ' ') return undefined;
-  const name = AFTER_KIND_OF_PLACE.test(foldedBefore(sentence, start))
-    ? run
-    : BEFORE_KIND_OF_PLACE.exec(run)?.[0].trim();
+  const before = foldedBefore(sentence, start);
+  const isAt =
+    /\bat $/.test(before) &&
+    !run.includes(' ') &&
+    !NO_PLACE.has(fold(run)) &&
+    !PROPER_WORDS.en.has(fold(run)) &&
+    isOrdinaryWord(run);
+  const name = isAt || AFTER_KIND_OF_PLACE.test(before) ? run : BEFORE_KIND_OF_PLACE.exec(run)?.[0].trim();
   return name && !isHeading(sentence) ? { start, end: start + name.length } : undefined;
+}
+
+/** As "Boots" and "Reading" are, whose usual translations have no capital. */
+function isOrdinaryWord(english: string): boolean {
+  return startsLower(phrasesInto('es').findWord(english).translations[0]?.text ?? '');
 }
 
 function personIn(run: string, sentence: string, runStart: number, language: Language): Span | undefined {

@@ -8,6 +8,8 @@ import { mendNumbers, mendPlaceholders } from './mend';
 export interface Attempt {
   text: string;
   faults: Warning[];
+  /** See doubts.ts. */
+  doubt?: number;
 }
 
 const HARM: Record<Warning['kind'], number> = {
@@ -22,8 +24,8 @@ const HARM: Record<Warning['kind'], number> = {
 };
 const OF_QUANTITY: Warning['kind'][] = ['dose', 'price', 'number', 'unit'];
 
-export function harmOf({ faults }: Attempt): number {
-  return faults.reduce((sum, { kind }) => sum + HARM[kind], 0);
+export function harmOf({ faults, doubt = 0 }: Attempt): number {
+  return faults.reduce((sum, { kind }) => sum + HARM[kind], doubt);
 }
 
 /** The least harmful, and of those the first, which the model thought likeliest. */

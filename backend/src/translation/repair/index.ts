@@ -1,7 +1,9 @@
 import { otherLanguage } from '@lorito/contract';
 import type { Candidate, Sentence, TranslationEngine } from '../../engines/translation/engine';
 import { read, type Reading } from '../check/reading';
+import type { Resources } from '../context';
 import { bestOf, harmOf, judge, type Attempt } from './attempt';
+import { doubtOf } from './doubts';
 import { appendLostPlaceholders, cutLoop } from './mend';
 import { rewordingsOf } from './rewordings';
 
@@ -17,14 +19,17 @@ export const REPAIR_BUDGET = 500;
 
 /** Translates and checks each sentence, and tries again on those that fail. Calls the engine three times at most. */
 export async function translateAndRepair(
-  engine: TranslationEngine,
+  { engine, ...references }: Resources,
   sentences: Sentence[],
   signal?: AbortSignal,
 ): Promise<Attempt[]> {
   const candidates = await engine.translate(sentences, signal);
   const jobs = sentences.map((sentence, index): Job => {
     const source = read(sentence.text, otherLanguage(sentence.target));
-    const attempt = (candidate: Candidate): Attempt => judge(source, sentence.hints ?? [], candidate);
+    const attempt = (candidate: Candidate): Attempt => {
+      const judged = judge(source, sentence.hints ?? [], candidate);
+      return { ...judged, doubt: doubtOf(sentence, source, judged.text, references) };
+    };
     return { sentence, source, attempt, best: attempt(candidates[index]) };
   });
   const chosen = withinBudget(jobs.filter(fails));
@@ -36,7 +41,7 @@ export async function translateAndRepair(
 }
 
 function fails({ best }: Job): boolean {
-  return best.faults.length > 0;
+  return harmOf(best) > 0;
 }
 
 /** The worst first, so that a dose is repaired before a clumsy repetition. */

@@ -6,20 +6,25 @@ import type { Finished, Pending } from '../plan';
 import { fromPlaceholders } from '../protect/placeholders';
 import type { Attempt } from '../repair/attempt';
 import { matchClauseEnds, matchSentenceEnds } from './ends';
+import { carryGender } from './gender';
 import { restoreCapitals, restoreDashes, restoreNames } from './letters';
 import { localiseNumbers } from './numbers';
-import { restoreSpellings } from './spellings';
 
-/** Gives the model's translation back what cleaning and protecting took from its source. */
+/** Gives the model's translation back what cleaning and protecting took from its source. `previous` is the sentence before, translated. */
 export function restore(
   { written, sentence, isClause }: Pending,
   { text, faults }: Attempt,
+  previous: string,
   context: Context,
 ): Finished {
   const { source, target, region } = context;
   if (wentBackwards(written, text, context)) return { translation: written };
   const asWritten = (plain: string): string => fromPlaceholders(restoreCapitals(written, plain), written);
-  const spelt = restoreSpellings(sentence, restoreNames(sentence.text, text, source), context);
+  const spelt = restoreNames(
+    sentence.text,
+    target === 'en' ? carryGender(previous, sentence.text, text) : text,
+    source,
+  );
   const faithful = localiseNumbers(sentence.text, spelt, target, region);
   // Cleaning may have found a question in speech.
   const punctuated = sentence.text.endsWith('?') && !written.includes('?') ? sentence.text : written;

@@ -25,6 +25,10 @@ interface Shape {
 /** No sentence and no item of a list ends with one of these. */
 const DANGLING = wordSet(`the a an of and or but my your our their than because if
   el la los las un una de del al y o pero que con sin para por en su sus mi mis cada`);
+/** On a sign in capitals, a line that begins with one of these is a new order. */
+const OPENS_ORDER = wordSet(
+  `please use keep do put place thank gracias favor utilice deposite mantenga evite prohibido`,
+);
 const CLOSED = new RegExp(`[.!?:;${ORNAMENT}]["')»]?$`);
 const SENTENCE_END = new RegExp(`[${LETTER}\\d${LITERAL})"][.!?]["')»]?(?: |$)`);
 const BROKEN_WORD = new RegExp(`[${LETTER}]{2}-$`);
@@ -99,8 +103,10 @@ function runsOn(line: string, next: string, { width, opens, closes }: Shape): bo
 
 /** A capital opens a sentence unless the word always has one, or everything does. */
 function opensSentence(line: string, previous: string): boolean {
-  if (!startsUpper(line) || (line + previous).toUpperCase() === line + previous) return false;
+  if (!startsUpper(line)) return false;
   const first = fold(wordsOf(line)[0]);
+  if ((line + previous).toUpperCase() === line + previous)
+    return OPENS_ORDER.has(first) && !/(?:TO|NOT?|PLEASE|FAVOR|,)$/.test(previous);
   const everyday = !PROPER_WORDS.en.has(first) && (COMMON_WORDS.en.has(first) || COMMON_WORDS.es.has(first));
   return everyday || previous.length < PROSE_WIDTH;
 }

@@ -3,8 +3,8 @@ import { join } from 'node:path';
 import { MessageChannel } from 'node:worker_threads';
 import { InferenceSession, Tensor } from 'onnxruntime-node';
 import { SESSION_OPTIONS, type Decoding, type Network } from '../network';
-import { highest } from '../search';
 import { keepRows, rowOf } from '../tensor-rows';
+import { likeliestOf } from './logits';
 import { FILE_NAMES, OPUS_IDS } from './model-files';
 import { withEightBitOutput } from './output-layer';
 
@@ -20,11 +20,12 @@ export async function loadOpusNetwork(folder: string): Promise<Network> {
     start: OPUS_IDS.pad,
     end: OPUS_IDS.end,
     async begin(sources) {
+      const rows = sources.map(({ ids }) => ids);
       const mask = padded(
-        sources.map((ids) => ids.map(() => 1)),
+        rows.map((ids) => ids.map(() => 1)),
         0,
       );
-      const encoded = await encoder.run({ input_ids: padded(sources, OPUS_IDS.pad), attention_mask: mask });
+      const encoded = await encoder.run({ input_ids: padded(rows, OPUS_IDS.pad), attention_mask: mask });
       return startDecoding(decoder, {
         encoder_hidden_states: encoded.last_hidden_state,
         encoder_attention_mask: mask,
@@ -73,8 +74,7 @@ function startDecoding(decoder: InferenceSession, state: Record<string, Tensor>)
   }
 
   return {
-    logits,
-    best: async (ids) => (await logits(ids)).map((scores) => highest(scores, 1)[0]),
+    likeliest: async (ids, count) => (await logits(ids)).map((scores) => likeliestOf(scores, count)),
     keep: (rows) => keepRows(state, rows),
   };
 }

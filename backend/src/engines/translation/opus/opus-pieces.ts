@@ -30,10 +30,9 @@ export async function loadOpusPieces(folder: string): Promise<Pieces> {
   const split = (text: string): string[] => tokenizer.tokenize(withStandIns(text).text);
   return {
     fits: (text) => fitsSearch(text, split),
-    sourceIds: ({ text }) => [
-      ...split(text).map((piece) => ids.get(piece) ?? OPUS_IDS.unknown),
-      OPUS_IDS.end,
-    ],
+    source: ({ text }) => ({
+      ids: [...split(text).map((piece) => ids.get(piece) ?? OPUS_IDS.unknown), OPUS_IDS.end],
+    }),
     text: (written, source) =>
       withStandIns(source.text).restore(tidy(written.map((id) => pieces.get(id)).join(''))),
   };
