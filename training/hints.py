@@ -53,7 +53,9 @@ class Hints:
         lemma, kind = self.lexicon.forms.get(meaning, ("", ""))
         return [lemma if target == "es" and kind == "adj" else meaning]
 
-    def translated_phrases(self, text: str, translation: str, target: str, highest_share: float) -> list[Hint]:
+    def translated_phrases(
+        self, text: str, translation: str, target: str, highest_share: float
+    ) -> list[tuple[str, str]]:
         words, phrases = WORD.findall(text), []
         for first in range(len(words)):
             for last in range(first, min(first + LONGEST_PHRASE, len(words))):

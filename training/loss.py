@@ -25,7 +25,7 @@ def standing_at_each_step(offers: Offers, source_sentence: Tensor, target: Tenso
     return Standing(*(torch.cat(part, 1) for part in zip(*steps)))
 
 
-@torch.compile(dynamic=True)  # type: ignore[untyped-decorator]
+@torch.compile(dynamic=True)
 def among_all(vectors: Tensor, table: Tensor, wanted: Tensor) -> tuple[Tensor, Tensor]:
     """The log chances of the wanted pieces, and the mean of every piece's."""
     logits = (vectors @ table.T).float()
@@ -56,7 +56,7 @@ def batch_loss(network: Network, batch: Batch) -> Tensor:
     if x.is_cuda:
         log_chances, mean = among_all(vectors, network.target_pieces.weight, wanted)
     else:
-        log_chances, mean = among_rivals(vectors, network.target_pieces, wanted), 0
+        log_chances, mean = among_rivals(vectors, network.target_pieces, wanted), torch.zeros(())
     of_right, of_offered = log_chances.split([1, next_pieces.size(2)], 2)
     added = network.offer_weights(x, network.offer_keys(offers, memory), stages, of_offered) * (next_pieces != PAD)
     chance = of_right[..., 0].exp() + (added * (next_pieces == right)).sum(2)

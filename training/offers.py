@@ -89,8 +89,8 @@ class Reader:
         """`tags` is the target language, then any style."""
         encoding, found = self.tokenizer.encode(text), list(WORD_OR_SIGN.finditer(text))
         words = [match[0] for match in found]
-        firsts = [len(tags) + encoding.char_to_token(match.start()) for match in found]
-        lasts = [len(tags) + encoding.char_to_token(match.end() - 1) for match in found]
+        firsts = [len(tags) + (encoding.char_to_token(match.start()) or 0) for match in found]
+        lasts = [len(tags) + (encoding.char_to_token(match.end() - 1) or 0) for match in found]
         may_ask = tags[0] == "es" and not text.endswith(".")
         after_marks = [index for index, match in enumerate(found) if text[: match.start()].endswith(OPENING_MARKS)]
         offers = []

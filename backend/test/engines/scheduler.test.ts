@@ -72,7 +72,14 @@ test('a long text is not overtaken for ever', () => {
     0,
   );
   queue.add([{ width: 1, source: sentence(2) }], 60_000);
-  expect(queue.take(1)[0].source).toEqual(sentence(1));
+  expect(queue.take(1, 60_000)[0].source).toEqual(sentence(1));
+});
+
+test('a long text goes in small batches only while someone is typing', () => {
+  const queue = new BatchQueue();
+  queue.add(greedy(...Array(100).fill(sentence(1))), 0);
+  queue.add(greedy(sentence(2)), 0);
+  expect([0, 100, 5_000].map((now) => queue.take(1, now).length)).toEqual([1, 4, 12]);
 });
 
 test('a cancelled request stops its batch and starts no other', async () => {

@@ -66,7 +66,7 @@ export class Scheduler {
   }
 
   private async runNextBatch(turn: Turn<Search[], SearchResult>): Promise<void> {
-    const batch = this.queue.take(this.pool.idleWorkers + 1);
+    const batch = this.queue.take(this.pool.idleWorkers + 1, performance.now());
     this.awaitingWorker = false;
     this.askForWorker();
     if (!batch.length) return;
