@@ -39,6 +39,7 @@ test.each([
   ['It is the best soup that I have ever had.', 'Es la mejor sopa que he probado nunca.'],
   ['We toured the White House.', 'Visitamos la Casa Blanca.'],
   ['Meet me at Seven Dials.', 'Nos vemos en Seven Dials.'],
+  ['I asked for tea, not coffee.', 'Pedí té, no café.'],
   ['Hotel Central', 'Hotel Central'],
 ])('passes "%s" and "%s", both ways', (en, es) => {
   expect([...faults('en', en, es), ...faults('es', es, en)]).toEqual([]);
@@ -63,6 +64,7 @@ test.each([
   ['en', "She can't swallow.", 'Ella puede tragar.', 'negation', "can't swallow"],
   ['es', 'No fumo y no bebo.', "I don't smoke and I drink.", 'negation', 'no bebo'],
   ['es', 'Lo quiero sin hielo.', 'I want it with ice.', 'negation', 'sin hielo'],
+  ['en', 'The swelling is bigger not smaller', 'La hinchazón no es más grande', 'negation', 'not smaller'],
   ['en', 'It is safe.', 'No es seguro.', 'negation', 'It is safe'],
   ['en', 'Turn left here.', 'Gire a la derecha aquí.', 'incomplete', 'left'],
   ['en', 'Come at 9 pm.', 'Venga a las 9 de la mañana.', 'incomplete', 'pm'],

@@ -1,4 +1,5 @@
 import { fold, type Language, type Warning } from '@lorito/contract';
+import { widestGap } from './gaps';
 import {
   AGREEING,
   ANSWER_NO,
@@ -13,6 +14,11 @@ import { excerptFrom, type Reading } from './reading';
 
 /** What follows a phrase with "sin" and a comma is outside it. */
 const CLAUSE_BREAK = /[;:.!?]|^sin [^,]+,(?! ni )|\b(?:and|but|because|y|pero|porque|asi que|cuando)\b/;
+
+/** "Worse, not better": moved to the verb, such a "not" says the opposite. */
+const CLOSING_CONTRAST =
+  /(?<!\b(?:do|does|did|is|are|am|was|were|will|would|can|could|should|must|may|might|has|have|had|rather|or|why|if|and|but|to|still|i|you|he|she|it|we|they)|'[a-z]{1,2}) not (?!to )[a-z]+(?: [a-z]+)?[.!]?$/;
+const CLOSING_NEGATOR = /\b(?:no|ni|sin|vez de|lugar de)(?: \S+){1,4}$/;
 
 interface Negations {
   language: Language;
@@ -30,8 +36,19 @@ interface Negations {
 export function checkNegation(source: Reading, translation: Reading): Warning[] {
   const [ours, theirs] = [negationsIn(source), negationsIn(translation)];
   const losesItsNo = theirs.stranded && !NEGATES_NO_VERB.test(fold(source.text));
-  if (covers(ours, theirs) && covers(theirs, ours) && !losesItsNo) return [];
+  if (covers(ours, theirs) && covers(theirs, ours) && !losesItsNo && !losesContrast(source, translation))
+    return [];
   return [{ kind: 'negation', excerpt: excerptFrom(source, ours.places.at(-1) ?? 0) }];
+}
+
+function losesContrast(source: Reading, translation: Reading): boolean {
+  const start = CLOSING_CONTRAST.exec(fold(source.text))?.index;
+  if (!start) return false;
+  const tokens = source.tokens.filter((token) => token.start > start + ' not'.length);
+  return (
+    !CLOSING_NEGATOR.test(fold(translation.text)) ||
+    widestGap({ ...source, tokens }, translation).surprise > 0
+  );
 }
 
 /** Whether one sentence has something to show for each negation of the other. */
