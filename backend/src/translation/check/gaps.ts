@@ -18,6 +18,9 @@ const LITERAL = 0.9;
 /** The evidence that one translated word gives against a gap. */
 const FOUND = -1.5;
 
+/** The "más" of "más pequeño" is no sign that "smaller" was translated. */
+const DEGREE = /^(?:mas|more|most) /;
+
 export interface Gap extends Span {
   /** The log of how unlikely a sound translation would be to lack these words. */
   surprise: number;
@@ -53,6 +56,7 @@ function surprises(source: Reading, translation: Reading): (place: number) => nu
   const written = new Set(translation.tokens.map(({ text }) => stem(text)));
   const weighty = (text: string): string[] =>
     fold(text)
+      .replace(DEGREE, '')
       .split(' ')
       .filter((word) => !SMALL_WORDS[translation.language].has(word));
   const inPhrase = (first?: Token, last?: Token): boolean =>
