@@ -65,6 +65,7 @@ function createEngine(
   pieces: Pieces,
 ): TranslationEngine {
   async function run(width: number, sentences: Sentence[], signal?: AbortSignal): Promise<Candidate[][]> {
+    scheduler.requireRoom(sentences.length, signal);
     const results = await scheduler.run(
       sentences.map((sentence) => ({ source: pieces.source(sentence), width })),
       signal,

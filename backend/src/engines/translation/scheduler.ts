@@ -25,11 +25,16 @@ export class Scheduler {
     return this.queue.size;
   }
 
-  async run(searches: Search[], signal?: AbortSignal): Promise<SearchResult> {
+  /** Throws where `run` would refuse, so that a caller need not prepare searches in vain. */
+  requireRoom(sentences: number, signal?: AbortSignal): void {
     signal?.throwIfAborted();
-    if (!searches.length) return [];
-    if (this.queue.size >= this.maxWaiting)
+    if (sentences > 0 && this.queue.size >= this.maxWaiting)
       throw new Refusal('busy', 'Too many sentences are waiting to be translated. Try again in a moment.');
+  }
+
+  async run(searches: Search[], signal?: AbortSignal): Promise<SearchResult> {
+    this.requireRoom(searches.length, signal);
+    if (!searches.length) return [];
 
     const tasks: Task[] = [];
     const results = searches.map(
