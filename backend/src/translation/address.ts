@@ -25,7 +25,7 @@ const BEFORE_VERB = new RegExp(
   `(?:^|[¿¡]|${whole(anyOf('no me nos l[eo] si ya nunca cuando qué cómo dónde cuándo cuánto'))} )$`,
 );
 const CLAUSE_OPENER = new RegExp(
-  `(?:^|[,;:] | y )[¡"(]?(?:${anyOf('por_favor s[oó]lo ahora luego primero siempre nunca pero no me nos se l[aeo]s?')} )*([${LOWER}]+)`,
+  `(?:^| y )[¡"(]?(?:${anyOf('por_favor s[oó]lo ahora luego primero siempre nunca pero no me nos se l[aeo]s?')} )*([${LOWER}]+)`,
   'g',
 );
 
@@ -39,7 +39,11 @@ export function addressesAsAsked(
   if (VOSOTROS.test(spanish)) return formality !== 'formal' && region !== 'es-MX';
   if (!formality || !formalityMatters(english, translation)) return true;
 
-  const orders = givesOrder(english) ? formsOfOrders(spanish, dictionary) : [];
+  const byClause = givesOrder(english)
+    ? spanish.split(/[,;:] /).map((clause) => formsOfOrders(clause, dictionary))
+    : [];
+  if (byClause.some((forms) => new Set(forms).size > 1)) return false;
+  const orders = byClause.flat();
   const saysTu =
     TU.test(spanish) ||
     [...spanish.matchAll(WORD)].some(({ 0: word, index }) =>

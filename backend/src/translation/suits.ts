@@ -3,11 +3,10 @@ import { addressesAsAsked } from './address';
 import type { References } from './context';
 import type { Glossary } from './glossary';
 import { placeholdersIn } from './protect/placeholders';
-import { foldedWordsOf } from './words';
+import { foldedWordsOf, STEM_LETTERS, stemOf } from './words';
 
 /** Where a term is less of its sentence than this, a model's fluency is worth more than our wording of it. */
 const BINDING_SHARE = 1 / 3;
-const STEM_LETTERS = 4;
 
 /** Whether a translation has the sentence's placeholders, form of address, region and hints. */
 export function suits(
@@ -46,6 +45,6 @@ function says(translation: string, meaning: string): boolean {
   const words = foldedWordsOf(meaning);
   const weighty = words.filter(({ length }) => length >= STEM_LETTERS);
   return (weighty.length > 0 ? weighty : words)
-    .map((word) => word.replace(/(?<=...)[aei]r(?:se)?$/, '').slice(0, STEM_LETTERS))
+    .map((word) => stemOf(word.replace(/(?<=...)[aei]r(?:se)?$/, '')))
     .every((stem) => written.some((word) => word.startsWith(stem)));
 }

@@ -18,6 +18,13 @@ export function foldedWordsOf(text: string): string[] {
   return wordsOf(fold(text));
 }
 
+export const STEM_LETTERS = 4;
+
+/** Enough of a folded word to know its other forms by, and its likeness in the other language. */
+export function stemOf(word: string): string {
+  return word.slice(0, STEM_LETTERS);
+}
+
 export function wordSet(words: string): Set<string> {
   return new Set(words.trim().split(/\s+/));
 }

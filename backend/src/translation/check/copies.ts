@@ -2,12 +2,11 @@ import { fold, type Warning } from '@lorito/contract';
 import { isCode } from '../protect/codes';
 import { findNames, isHeading } from '../protect/names';
 import { placeholdersIn } from '../protect/placeholders';
-import { LOWER, startsUpper, UPPER, wordsOf, type Span } from '../words';
+import { LOWER, startsUpper, stemOf, UPPER, wordsOf, type Span } from '../words';
 import { translatesPhrase } from './gaps';
 import type { Reading } from './reading';
 
 const LONG_NAME = new RegExp(`(?<=[${LOWER},] )[${UPPER}][${LOWER}]+(?: [${UPPER}][${LOWER}]+)+`, 'g');
-const STEM_LETTERS = 4;
 
 /** The names and short codes that the model sees and must copy. */
 export function spansToCopy({ text, language }: Reading): Span[] {
@@ -47,7 +46,7 @@ function spaced(text: string): string {
 function vanishedNames(source: Reading, translation: Reading): string[] {
   const names = source.text.match(LONG_NAME);
   if (!names || isHeading(source.text)) return [];
-  const stem = (word: string): string => fold(word).slice(0, STEM_LETTERS);
+  const stem = (word: string): string => stemOf(fold(word));
   const [ours, theirs] = [source, translation].map(
     ({ tokens }) => new Set(tokens.map(({ text }) => stem(text))),
   );

@@ -1,7 +1,7 @@
 import { fold, type Language } from '@lorito/contract';
 import { phrasesInto } from '../../engines/translation/offers/phrase-table';
 import { plain } from '../../engines/translation/offers/words';
-import { wordSet, type Span } from '../words';
+import { stemOf, wordSet, type Span } from '../words';
 import type { Reading } from './reading';
 import type { Token } from './tokens';
 
@@ -12,7 +12,6 @@ export const SMALL_WORDS: Record<Language, Set<string>> = {
   es: wordSet('el la los las un una de del a al que se me te le lo nos les en por para es esta ha han he'),
 };
 
-const STEM_LETTERS = 4;
 /** How often a sound translation of new text uses one of the table's words, for a word that the table is sure of. */
 const LITERAL = 0.9;
 /** The evidence that one translated word gives against a gap. */
@@ -52,8 +51,7 @@ export function translatesPhrase(phrase: string, { text, language }: Reading): b
 }
 
 function surprises(source: Reading, translation: Reading): (place: number) => number {
-  const stem = (word: string): string => word.slice(0, STEM_LETTERS);
-  const written = new Set(translation.tokens.map(({ text }) => stem(text)));
+  const written = new Set(translation.tokens.map(({ text }) => stemOf(text)));
   const weighty = (text: string): string[] =>
     fold(text)
       .replace(DEGREE, '')
@@ -64,12 +62,12 @@ function surprises(source: Reading, translation: Reading): (place: number) => nu
 
   return (place) => {
     const [before, token, after] = [-1, 0, 1].map((offset) => source.tokens[place + offset]);
-    if (written.has(stem(token.text))) return FOUND;
+    if (written.has(stemOf(token.text))) return FOUND;
     const entry = phrasesInto(translation.language).findWord(source.text.slice(token.start, token.end));
     let sureVotes = 0;
     for (const { text, votes } of entry.translations) {
       const words = weighty(text);
-      if (words.some((word) => written.has(stem(word)))) return FOUND;
+      if (words.some((word) => written.has(stemOf(word)))) return FOUND;
       if (words.length > 0) sureVotes += votes;
     }
     if (inPhrase(before, token) || inPhrase(token, after)) return 0;

@@ -5,9 +5,10 @@ import { guessQuickly } from '../language-guess';
 import type { Finished, Pending } from '../plan';
 import { fromPlaceholders } from '../protect/placeholders';
 import type { Attempt } from '../repair/attempt';
+import { fitEnglishArticles, fitSpanishArticles } from './articles';
 import { matchClauseEnds, matchSentenceEnds } from './ends';
 import { carryGender } from './gender';
-import { restoreCapitals, restoreDashes, restoreNames } from './letters';
+import { restoreCapitals, restoreDashes, restoreNames, restoreStress } from './letters';
 import { localiseNumbers } from './numbers';
 
 /** Gives the model's translation back what cleaning and protecting took from its source. `previous` is the sentence before, translated. */
@@ -20,11 +21,7 @@ export function restore(
   const { source, target, region } = context;
   if (wentBackwards(written, text, context)) return { translation: written };
   const asWritten = (plain: string): string => fromPlaceholders(restoreCapitals(written, plain), written);
-  const spelt = restoreNames(
-    sentence.text,
-    target === 'en' ? carryGender(previous, sentence.text, text) : text,
-    source,
-  );
+  const spelt = restoreNames(sentence.text, mendGrammar(sentence.text, text, previous, context), source);
   const faithful = localiseNumbers(sentence.text, spelt, target, region);
   // Cleaning may have found a question in speech.
   const punctuated = sentence.text.endsWith('?') && !written.includes('?') ? sentence.text : written;
@@ -36,6 +33,16 @@ export function restore(
     warnings: faults.map(({ kind, excerpt }) => ({ kind, excerpt: asWritten(excerpt) })),
     formalityMatters: target === 'es' && formalityMatters(sentence.text, text),
   };
+}
+
+function mendGrammar(
+  source: string,
+  text: string,
+  previous: string,
+  { target, dictionary }: Context,
+): string {
+  if (target === 'en') return fitEnglishArticles(carryGender(previous, source, text));
+  return dictionary ? fitSpanishArticles(restoreStress(source, text, dictionary), dictionary) : text;
 }
 
 /** Given words that are already in the target language, the model is apt to translate them out of it. */

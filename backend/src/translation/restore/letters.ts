@@ -1,10 +1,18 @@
 import { fold, type Language } from '@lorito/contract';
 import { isShouted } from '../clean/capitals';
+import type { Dictionary } from '../dictionary';
+import { detachPronouns } from '../dictionary/spanish/pronouns';
+import { givesOrder } from '../formality';
 import { isUnitSymbol } from '../numbers/units';
 import { findNames } from '../protect/names';
-import { startsUpper, WORD, wordsOf } from '../words';
+import { capitaliseLike, LETTER, startsUpper, whole, WORD, wordsOf } from '../words';
 
 const PLAIN_DASH = / -(?: |(?=[.,]))/g;
+const GERUND = new RegExp(whole(`[${LETTER}]+(?:ando|[iy]endo)[a-z]{2,6}`), 'g');
+const ORDER_OR_GERUND = new RegExp(
+  `(?<=^¡?|[,;:] | y |[Pp]or favor |[Ll]uego )[${LETTER}]+|${GERUND.source}`,
+  'g',
+);
 
 /** Answers capitals with capitals. "mg" stays as the source has it, and "µg" never becomes what looks like "MG". */
 export function restoreCapitals(source: string, translation: string): string {
@@ -23,6 +31,17 @@ export function restoreNames(source: string, translation: string, language: Lang
   return translation.replace(WORD, (word) => {
     const name = word.replace(/'s$/, '');
     return startsUpper(word) ? (spellings.get(fold(name)) ?? name) + word.slice(name.length) : word;
+  });
+}
+
+/** The model joins a pronoun to a verb without the accent that the verb then needs, as in "pongalo". */
+export function restoreStress(source: string, spanish: string, dictionary: Dictionary): string {
+  // Elsewhere such a word may be a noun that the dictionary lacks, as "corrales" and "remate" are.
+  return spanish.replace(givesOrder(source) ? ORDER_OR_GERUND : GERUND, (word) => {
+    const typed = word.toLowerCase();
+    if (detachPronouns(typed).length === 0 || source.includes(word)) return word;
+    const [spelling, another] = dictionary.spellings(typed, 'es');
+    return spelling && !another && spelling !== typed ? capitaliseLike(word, spelling) : word;
   });
 }
 
