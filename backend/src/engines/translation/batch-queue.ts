@@ -54,11 +54,10 @@ export class BatchQueue<Item extends Search> {
     }
     this.remove(batch);
     // The first to end then stand last, and leave without moving the others' rows.
-    return batch.sort((a, b) => a.width - b.width || b.source.ids.length - a.source.ids.length);
+    return batch.sort((a, b) => a.breadth.cost - b.breadth.cost || b.source.ids.length - a.source.ids.length);
   }
 }
 
-/** A sentence is read once however wide its search, and reading is over half of the work. */
 function piecesIn(items: Search[]): number {
-  return items.reduce((sum, { source, width }) => sum + (source.ids.length * (1 + width)) / 2, 0);
+  return items.reduce((sum, { source, breadth }) => sum + source.ids.length * breadth.cost, 0);
 }

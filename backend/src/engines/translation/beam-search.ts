@@ -23,11 +23,23 @@ export async function beamSearch(
       Math.max(...beams.map((beam) => beam.width)),
     );
     live.forEach((hypothesis, row) => (hypothesis.row = row));
-    live = beams.flatMap((beam) => beam.grow(next));
+    live = inTheirOwnRows(beams.flatMap((beam) => beam.grow(next)));
     if (live.length !== next.length || live.some(({ row }, index) => row !== index))
       decoding.keep(live.map(({ row }) => row));
   }
   return beams.map((beam) => beam.bestFirst());
+}
+
+/** Moving a row means copying its source's encoding, so each stays in its own where it can, and the rest fill the gaps. */
+function inTheirOwnRows(hypotheses: Hypothesis[]): Hypothesis[] {
+  const placed: Hypothesis[] = [];
+  const displaced: Hypothesis[] = [];
+  for (const hypothesis of hypotheses) {
+    if (hypothesis.row < hypotheses.length && !placed[hypothesis.row]) placed[hypothesis.row] = hypothesis;
+    else displaced.push(hypothesis);
+  }
+  let gaps = 0;
+  return hypotheses.map((_, row) => placed[row] ?? displaced[gaps++]);
 }
 
 class Beam {
@@ -44,12 +56,12 @@ class Beam {
 
   /** It narrows as its hypotheses end, so the likeliest is always followed to its end. */
   get width(): number {
-    return this.search.width - this.ended.length;
+    return this.search.breadth.width - this.ended.length;
   }
 
   /** Takes each row's likeliest pieces, and gives the hypotheses that go on. */
   grow(next: NextPiece[][]): Hypothesis[] {
-    const grown = this.live
+    const likeliest = this.live
       .flatMap(({ ids, logProbability, row }) =>
         next[row].slice(0, this.width).map((piece) => ({
           ids: piece.id === this.end ? ids : [...ids, piece.id],
@@ -60,6 +72,10 @@ class Beam {
       )
       .sort((a, b) => b.logProbability - a.logProbability)
       .slice(0, this.width);
+    const best = Math.max(...[...likeliest, ...this.ended].map(({ logProbability }) => logProbability));
+    const grown = likeliest.filter(
+      ({ logProbability }) => logProbability >= best - this.search.breadth.margin,
+    );
     this.live = grown.filter(({ ids, finished }) => !finished && ids.length < roomFor(this.search.source));
     this.ended.push(...grown.filter((hypothesis) => !this.live.includes(hypothesis)));
     return this.live;

@@ -95,7 +95,7 @@ class ModelDecoding implements Decoding {
   }
 
   keep(rows: number[]): void {
-    // A beam's rows all come from one source, so most of them already hold what they need.
+    // A row that had the same source already holds what it needs.
     const holds = (row: number, index: number): boolean =>
       this.rows[index]?.columns === this.rows[row].columns;
     keepRows(

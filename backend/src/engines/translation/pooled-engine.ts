@@ -3,7 +3,7 @@ import { backendPath } from '../../paths';
 import { WorkerPool } from '../workers/worker-pool';
 import type { Candidate, Sentence, TranslationEngine } from './engine';
 import { Scheduler } from './scheduler';
-import type { Search, SearchResult, Source } from './search';
+import { CLOSE_CALLS, WIDE, type Breadth, type Search, type SearchResult, type Source } from './search';
 
 /** Turns sentences into what a model reads, and the ids that it writes into text. */
 export interface Pieces {
@@ -29,7 +29,6 @@ export interface EngineOptions {
 }
 
 const BATCH_TIMEOUT_MS = 30_000;
-const BEAM_WIDTH = 5;
 
 /** Runs a model on worker threads. Resolves once `trial` has, and leaves nothing running if that rejects. */
 export async function startPooledEngine(
@@ -64,10 +63,10 @@ function createEngine(
   scheduler: Scheduler,
   pieces: Pieces,
 ): TranslationEngine {
-  async function run(width: number, sentences: Sentence[], signal?: AbortSignal): Promise<Candidate[][]> {
+  async function run(breadth: Breadth, sentences: Sentence[], signal?: AbortSignal): Promise<Candidate[][]> {
     scheduler.requireRoom(sentences.length, signal);
     const results = await scheduler.run(
-      sentences.map((sentence) => ({ source: pieces.source(sentence), width })),
+      sentences.map((sentence) => ({ source: pieces.source(sentence), breadth })),
       signal,
     );
     return results.map((written, index) =>
@@ -79,8 +78,8 @@ function createEngine(
     health: () => ({ name, ready: pool.ready }),
     waiting: () => scheduler.waiting,
     fits: (text) => pieces.fits(text),
-    translate: async (sentences, signal) => (await run(1, sentences, signal)).flat(),
-    alternatives: (sentences, signal) => run(BEAM_WIDTH, sentences, signal),
+    translate: async (sentences, signal) => (await run(CLOSE_CALLS, sentences, signal)).map(([best]) => best),
+    alternatives: (sentences, signal) => run(WIDE, sentences, signal),
     close: () => pool.close(),
   };
 }

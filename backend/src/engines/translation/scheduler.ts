@@ -84,7 +84,7 @@ export class Scheduler {
     }
     try {
       const results = await turn(
-        batch.map(({ source, width }) => ({ source, width })),
+        batch.map(({ source, breadth }) => ({ source, breadth })),
         unwanted.signal,
       );
       batch.forEach((task, index) => task.resolve(results[index]));

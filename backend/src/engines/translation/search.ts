@@ -5,10 +5,22 @@ export interface Source {
   ids: number[];
 }
 
+export interface Breadth {
+  /** The most translations to follow at once. */
+  width: number;
+  /** One is dropped when its log probability falls this far behind the best one's. */
+  margin: number;
+  /** What a sentence then costs, against following one translation. */
+  cost: number;
+}
+
+/** Few choices are close, so following only those finds most of what a wide search would. */
+export const CLOSE_CALLS: Breadth = { width: 3, margin: 0.7, cost: 1 };
+export const WIDE: Breadth = { width: 5, margin: Infinity, cost: 3 };
+
 export interface Search {
   source: Source;
-  /** How many translations to follow. With 1, the likeliest piece is taken at every step. */
-  width: number;
+  breadth: Breadth;
 }
 
 export interface Written {
