@@ -1,7 +1,6 @@
 """Counts how the corpus translates each word and short phrase, and writes the phrase table: count_phrases.py CORPUS FOLDER."""
 
 import gzip
-import re
 import sys
 from collections import Counter, defaultdict
 from collections.abc import Iterator
@@ -18,8 +17,6 @@ from words import WORD, plain
 LONGEST_TRANSLATION = 5
 # For a word, then for each longer phrase: the most translations kept, and the least share of the votes that one needs.
 MOST_KEPT, LEAST_SHARE = [8, 4, 3, 2], [0.012, 0.06, 0.1, 0.15]
-WITH_PRONOUN = re.compile(r"\w{4,}(?:me|te|nos|l[aeo]s?)")
-PRONOUNS = {"me", "us", "you", "your", "him", "her", "it", "them"}
 MIXER = np.uint64(0x9E3779B97F4A7C15)
 
 
@@ -136,12 +133,6 @@ def under_plain_spellings(words: dict[str, Entry]) -> dict[str, Entry]:
     return filed
 
 
-def loses_its_verb(phrase: str, entry: Entry) -> bool:
-    """A verb with a pronoun joined to it, such as "llévame", is often linked to the pronoun alone. The dictionary covers for it."""
-    likely = {text.lower() for text, votes in entry.translations if votes >= entry.votes / 20}
-    return bool(likely and likely <= PRONOUNS and WITH_PRONOUN.fullmatch(phrase))
-
-
 def follows_from_parts(phrase: str, entry: Entry, table: dict[str, Entry]) -> bool:
     words = phrase.split()
     halves = ([table.get(" ".join(half)) for half in (words[:cut], words[cut:])] for cut in range(1, len(words)))
@@ -161,11 +152,7 @@ def make_table(source: Side, target: Side, links: np.ndarray, ballots: Ballots) 
             found[phrase, total].append((text, count))
         entries = {phrase: Entry(total, some[: MOST_KEPT[length - 1]]) for (phrase, total), some in found.items()}
         table |= under_plain_spellings(entries) if length == 1 else entries
-    return {
-        phrase: entry
-        for phrase, entry in table.items()
-        if not follows_from_parts(phrase, entry, table) and not loses_its_verb(phrase, entry)
-    }
+    return {phrase: entry for phrase, entry in table.items() if not follows_from_parts(phrase, entry, table)}
 
 
 def write_table(table: dict[str, Entry], path: Path) -> None:

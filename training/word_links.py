@@ -1,6 +1,6 @@
 """Finds which words of the corpus translate which."""
 
-from collections import defaultdict
+from collections import Counter, defaultdict
 from itertools import count
 from pathlib import Path
 from tempfile import TemporaryDirectory
@@ -9,7 +9,8 @@ from typing import NamedTuple
 import numpy as np
 from eflomal import Aligner
 
-from words import TOKEN
+from joined_pronouns import parted
+from words import TOKEN, plain
 
 STEM_LETTERS = 6  # Linking by stems lets a rare form of a word learn from its common ones.
 NEIGHBOURING = 2
@@ -50,13 +51,27 @@ def agreed_links(forward: np.ndarray, backward: np.ndarray, english: Side, spani
     return np.concatenate([sure, either[(e_free & (s_free | e_beside)) | (s_free & s_beside)]])
 
 
+def part_verbs(spanish: Side) -> dict[str, list[str]]:
+    """Left whole, a verb with a pronoun is so rare a word that it is linked to the pronoun alone."""
+    uses = Counter[str]()
+    for spelling, times in zip(spanish.spellings, np.bincount(spanish.tokens).tolist()):
+        uses[plain(spelling)] += times
+    return {spelling: parted(spelling, uses) for spelling in spanish.spellings}
+
+
 def link_words(pairs: list[tuple[str, str]]) -> tuple[Side, Side, np.ndarray]:
     """Gives both sides, and rows of an English token's place and its Spanish partner's."""
-    spaced = [[" ".join(TOKEN.findall(sentence)) for sentence in side] for side in zip(*pairs)]
-    english, spanish = map(read_side, spaced)
+    english_lines, spanish_lines = ([" ".join(TOKEN.findall(sentence)) for sentence in side] for side in zip(*pairs))
+    english, spanish = read_side(english_lines), read_side(spanish_lines)
+    parts = part_verbs(spanish)
+    parted_lines = [" ".join(part for token in line.split() for part in parts[token]) for line in spanish_lines]
+    in_parts = read_side(parted_lines)
     with TemporaryDirectory() as folder:
         files = [Path(folder, name) for name in ("forward", "backward")]
         aligner = Aligner(n_samplers=1, source_prefix_len=STEM_LETTERS, target_prefix_len=STEM_LETTERS)
-        aligner.align(*spaced, *map(str, files))
-        forward, backward = (read_links(file, english, spanish) for file in files)
-    return english, spanish, agreed_links(forward, backward, english, spanish)
+        aligner.align(english_lines, parted_lines, *map(str, files))
+        forward, backward = (read_links(file, english, in_parts) for file in files)
+    links = agreed_links(forward, backward, english, in_parts)
+    whole_places = np.arange(len(spanish.tokens)).repeat(np.array([len(p) for p in parts.values()])[spanish.tokens])
+    links[:, 1] = whole_places[links[:, 1]]
+    return english, spanish, links
