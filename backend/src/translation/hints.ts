@@ -5,8 +5,10 @@ import { wordingsOf } from './glossary/wordings';
 import { findNames } from './protect/names';
 import { startsLower, wordsOf } from './words';
 
+type Setting = Omit<Context, 'engine' | 'formality'>;
+
 /** Names as they are, the glossary's terms, and the dictionary's meaning for a word that the model's corpus lacks. */
-export function hintsFor(text: string, context: Context): Hint[] {
+export function hintsFor(text: string, context: Setting): Hint[] {
   const names = findNames(text, context.source).map(({ start, end }) => text.slice(start, end));
   const found = [
     ...names.map((name) => ({ term: name, meaning: name })),
@@ -23,7 +25,7 @@ export function hintsFor(text: string, context: Context): Hint[] {
   );
 }
 
-function fromDictionary(term: string, { dictionary, source, target, region }: Context): Hint[] {
+function fromDictionary(term: string, { dictionary, source, target, region }: Setting): Hint[] {
   const [entry] = dictionary?.lookUp(term, source) ?? [];
   const meaning =
     entry && dictionary?.answer(entry.partOfSpeech === 'noun' ? term : entry.headword, source, region);
