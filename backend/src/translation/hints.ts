@@ -2,17 +2,19 @@ import type { Hint } from '../engines/translation/engine';
 import { phrasesInto } from '../engines/translation/offers/phrase-table';
 import type { Context } from './context';
 import { wordingsOf } from './glossary/wordings';
+import { spelledNumbers } from './numbers/spelled-out';
 import { findNames } from './protect/names';
 import { startsLower, wordsOf } from './words';
 
 type Setting = Omit<Context, 'engine' | 'formality'>;
 
-/** Names as they are, the glossary's terms, and the dictionary's meaning for a word that the model's corpus lacks. */
+/** Names as they are, the glossary's terms, numbers in words, and the dictionary's meaning for a word that the model's corpus lacks. */
 export function hintsFor(text: string, context: Setting): Hint[] {
   const names = findNames(text, context.source).map(({ start, end }) => text.slice(start, end));
   const found = [
     ...names.map((name) => ({ term: name, meaning: name })),
     ...(context.glossary?.hints(text, context) ?? []),
+    ...spelledNumbers(text, context.source),
     ...wordsOf(text)
       .filter(
         (word, place) =>

@@ -81,3 +81,13 @@ test.each([
   const { text: translation, warnings } = await through('en', text, [first, second]);
   expect([translation, warnings]).toEqual([second, undefined]);
 });
+
+test.each([
+  ['I speak Spanish and English.', 'Hablo español y inglés.', 'Hablo español e inglés.'],
+  ['Parents and children.', 'Padres y hijos.', 'Padres e hijos.'],
+  ['Minutes or hours.', 'Minutos o horas.', 'Minutos u horas.'],
+  ['Water and ice.', 'Agua y hielo.', 'Agua y hielo.'],
+  ['Android and iPhone.', 'Android y iPhone.', 'Android y iPhone.'],
+])('"y" and "o" go by the next sound: %s', async (text, written, wanted) => {
+  expect((await through('en', text, written)).text).toBe(wanted);
+});

@@ -50,13 +50,20 @@ export function judge(source: Reading, hints: Hint[], { text: written, finished 
 /** A glossary's term and its meaning may rightly differ in a number or a "no": "un día sí y otro no" is "every other day". */
 function faultsBeyondHints(source: Reading, hints: Hint[], candidate: Candidate): Warning[] {
   const faults = findFaults(source, candidate);
-  const taken =
-    faults.length > 0 ? hints.filter(({ meaning }) => fold(candidate.text).includes(fold(meaning))) : [];
+  if (faults.length === 0) return faults;
+  const taken = hints.filter(
+    ({ term, meaning }) => fold(candidate.text).includes(fold(meaning)) && !isNumber(term, source),
+  );
   if (taken.length === 0) return faults;
   const rest = taken.map(({ term }) => term).reduce(withNeutralWord, source.text);
   const text = taken.map(({ meaning }) => meaning).reduce(withNeutralWord, candidate.text);
   const remaining = findFaults(read(rest, source.language), { ...candidate, text });
   return faults.filter(({ kind }) => remaining.some((fault) => fault.kind === kind));
+}
+
+/** A hinted number must stay in sight, or its unit would go unchecked. */
+function isNumber(term: string, { text, quantities }: Reading): boolean {
+  return quantities.some(({ start, end, form }) => form === 'words' && text.slice(start, end) === term);
 }
 
 function withNeutralWord(text: string, phrase: string): string {

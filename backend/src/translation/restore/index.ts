@@ -6,6 +6,7 @@ import type { Finished, Pending } from '../plan';
 import { fromPlaceholders } from '../protect/placeholders';
 import type { Attempt } from '../repair/attempt';
 import { fitEnglishArticles, fitSpanishArticles } from './articles';
+import { fitConjunctions } from './conjunctions';
 import { matchClauseEnds, matchSentenceEnds } from './ends';
 import { carryGender } from './gender';
 import { restoreCapitals, restoreDashes, restoreNames, restoreStress } from './letters';
@@ -42,7 +43,8 @@ function mendGrammar(
   { target, dictionary }: Context,
 ): string {
   if (target === 'en') return fitEnglishArticles(carryGender(previous, source, text));
-  return dictionary ? fitSpanishArticles(restoreStress(source, text, dictionary), dictionary) : text;
+  const joined = fitConjunctions(text);
+  return dictionary ? fitSpanishArticles(restoreStress(source, joined, dictionary), dictionary) : joined;
 }
 
 /** Given words that are already in the target language, the model is apt to translate them out of it. */
