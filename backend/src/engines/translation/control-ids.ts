@@ -13,5 +13,5 @@ export const CONTROL = {
 /** The most pieces that the model can read, and the most that it can write. */
 export const MAX_PIECES = 128;
 
-/** Pieces are numbered by frequency. A rarer one than these is written only when it is on offer. */
+/** The pieces most often needed with no offer come first. One past these is written only when it is on offer. */
 export const COMMON_PIECES = 4096;

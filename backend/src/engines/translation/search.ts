@@ -15,7 +15,7 @@ export interface Breadth {
 }
 
 /** Few choices are close, so following only those finds most of what a wide search would. */
-export const CLOSE_CALLS: Breadth = { width: 3, margin: 0.7, cost: 1 };
+export const CLOSE_CALLS: Breadth = { width: 3, margin: 0.4, cost: 1 };
 export const WIDE: Breadth = { width: 5, margin: Infinity, cost: 3 };
 
 export interface Search {
