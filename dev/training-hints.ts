@@ -5,6 +5,7 @@
  */
 import { readFileSync } from 'node:fs';
 import { otherLanguage, type Language } from '@lorito/contract';
+import { everyWording } from '../backend/src/engines/translation/engine';
 import { backendPath } from '../backend/src/paths';
 import { loadDictionary } from '../backend/src/translation/dictionary';
 import { loadGlossary } from '../backend/src/translation/glossary';
@@ -24,11 +25,7 @@ function hintsInto(target: Language, sentences: string[]): HintsBySentence {
   const found: HintsBySentence = {};
   for (const sentence of sentences) {
     const hints = hintsFor(sentence, options);
-    if (hints.length > 0)
-      found[sentence] = hints.map(({ term, meaning, wordings = [] }) => [
-        term,
-        [...new Set([meaning, ...wordings])],
-      ]);
+    if (hints.length > 0) found[sentence] = hints.map((hint) => [hint.term, everyWording(hint)]);
   }
   return found;
 }

@@ -1,4 +1,4 @@
-import type { Sentence } from '../engines/translation/engine';
+import { everyWording, type Sentence } from '../engines/translation/engine';
 import { addressesAsAsked } from './address';
 import type { References } from './context';
 import type { Glossary } from './glossary';
@@ -28,9 +28,7 @@ function followsHints(
   glossary: Glossary,
 ): boolean {
   const ignored = hints
-    .filter(
-      ({ meaning, wordings = [] }) => ![meaning, ...wordings].some((wording) => says(translation, wording)),
-    )
+    .filter((hint) => !everyWording(hint).some((wording) => says(translation, wording)))
     .map(({ term }) => term);
   if (ignored.some((term) => term.length >= BINDING_SHARE * text.length)) return false;
   if (ignored.length === 0 || !region) return true;

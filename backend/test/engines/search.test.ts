@@ -39,9 +39,10 @@ test('a search finds in a batch what it finds alone', async () => {
       const alone = await Promise.all(searches.map((each) => beamSearch(network, [each], () => false)));
       const written = (results) => results.map((found) => found.map(({ ids, finished }) => [ids, finished]));
       expect(written(together)).toEqual(written(alone.flat()));
-      searches.forEach(({ breadth }, index) =>
-        expect(together[index].length).toBeGreaterThanOrEqual(breadth === WIDE ? WIDE.width : 1),
-      );
+      searches.forEach(({ breadth }, index) => {
+        expect(together[index].length).toBeGreaterThanOrEqual(breadth === WIDE ? WIDE.width : 1);
+        expect(together[index].length).toBeLessThanOrEqual(breadth.width);
+      });
     }),
     { seed: 1 },
   );

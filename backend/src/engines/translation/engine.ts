@@ -8,6 +8,11 @@ export interface Hint {
   wordings?: string[];
 }
 
+/** The meaning first, and no wording twice. */
+export function everyWording({ meaning, wordings = [] }: Hint): string[] {
+  return [...new Set([meaning, ...wordings])];
+}
+
 export interface Sentence {
   /** One clean sentence that `fits`: Latin-1, € and placeholders only, and not all in capitals. */
   text: string;

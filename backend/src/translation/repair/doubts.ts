@@ -1,5 +1,5 @@
 import { fold, otherLanguage } from '@lorito/contract';
-import type { Sentence } from '../../engines/translation/engine';
+import { everyWording, type Sentence } from '../../engines/translation/engine';
 import { phrasesInto } from '../../engines/translation/offers/phrase-table';
 import { widestGap } from '../check/gaps';
 import { read, type Reading } from '../check/reading';
@@ -35,9 +35,7 @@ function hasMadeUpWord(
   { dictionary }: References,
 ): boolean {
   if (!dictionary) return false;
-  const given = fold(
-    [text, ...hints.flatMap(({ meaning, wordings = [] }) => [meaning, ...wordings])].join(' '),
-  );
+  const given = fold([text, ...hints.flatMap(everyWording)].join(' '));
   return wordsOf(translation)
     .map((word) => word.replace(/'s$/, ''))
     .some(

@@ -1,5 +1,5 @@
 import { otherLanguage, type Language } from '@lorito/contract';
-import type { Hint } from '../engine';
+import { everyWording, type Hint } from '../engine';
 import { phrasesInto, type Entry } from './phrase-table';
 import { plain, WORD_OR_SIGN } from './words';
 
@@ -67,14 +67,9 @@ function listed(first: number, last: number, entry: Entry): Suggestion[] {
 }
 
 /** The wordings of a hint differ in the form of a verb, and share its weight by how common each form is. */
-function hinted(
-  first: number,
-  last: number,
-  { meaning, wordings = [] }: Hint,
-  target: Language,
-): Suggestion[] {
+function hinted(first: number, last: number, hint: Hint, target: Language): Suggestion[] {
   const table = phrasesInto(otherLanguage(target));
-  const forms = [...new Set([meaning, ...wordings])].map((text) => ({
+  const forms = everyWording(hint).map((text) => ({
     text,
     uses: table.findWord(text.replace(BEFORE_VERB, '').split(' ')[0]).votes + 1,
   }));
